@@ -1,0 +1,7 @@
+export * from './announcements';
+export * from './camera';
+export * from './guidance';
+export * from './recognition';
+export * from './route-code';
+export * from './stops';
+export * from './watch';
