@@ -1,1 +1,1 @@
-export {};
+export { MATCH_CONFIDENCE, POSSIBLE_CONFIDENCE } from './confidence';
