@@ -1,1 +1,2 @@
+export * from './abbreviations';
 export * from './distance';
