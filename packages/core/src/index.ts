@@ -1,4 +1,5 @@
 export * from './announcements';
+export * from './arrivals';
 export * from './camera';
 export * from './guidance';
 export * from './recognition';

@@ -11,6 +11,8 @@ export interface WatchedTrip {
   announcedExpectedAt: string;
   /** True once the change from live to scheduled has been announced for this trip. */
   isTrackingLossAnnounced: boolean;
+  /** True when the rider was told of a delay after "arriving", and must hear of the bus again. */
+  isReminderDue: boolean;
 }
 
 /** What was already spoken for a trip that the watch followed earlier. */

@@ -1,0 +1,3 @@
+export * from './arrival-text';
+export * from './arrival-timing';
+export * from './route-options';
