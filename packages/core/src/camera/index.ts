@@ -1,1 +1,2 @@
-export {};
+export * from './camera-cues';
+export * from './camera-hint';
