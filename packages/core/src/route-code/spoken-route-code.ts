@@ -78,23 +78,23 @@ function matchStopCode(transcript: Transcript, stopCodes: readonly StopCode[]): 
     )
     .filter(({ endIndex }) => isSpanBoundary(transcript, endIndex - 1, 1));
 
-  let best: { code: string; tokenCount: number } | null = null;
-  for (const { text, startIndex, endIndex } of readings) {
+  let best: (Span & { code: string }) | null = null;
+  for (const { text, ...span } of readings) {
     const code = findStopCode(text, stopCodes)?.code;
-    const tokenCount = endIndex - startIndex;
     if (code === undefined) continue;
-    const isBetter =
+    // Readings of one span come most likely first, so a later one never replaces an earlier one.
+    const isBetter: boolean =
       best === null ||
-      tokenCount > best.tokenCount ||
-      (tokenCount === best.tokenCount && code.length > best.code.length);
-    if (isBetter) best = { code, tokenCount };
+      (span.startIndex === best.startIndex
+        ? span.endIndex > best.endIndex
+        : code.length > best.code.length);
+    if (isBetter) best = { ...span, code };
   }
   return best?.code ?? null;
 }
 
-/** A leading "A" or "oh" opens a code ("A twenty nine", "oh seven") unless it is a mere word. */
+/** "A" opens a code in "bus A twenty nine", and is an article in "I need a twenty nine". */
 function isCodePrefix({ words, kinds }: Transcript, index: number): boolean {
-  if (words[index] === 'OH') return !/^\d\d/u.test(words[index + 1] ?? '');
   return words[index] === 'A' && kinds.slice(0, index).every((kind) => kind === 'filler');
 }
 
@@ -128,7 +128,6 @@ function guessCode(transcript: Transcript): string | null {
   );
   const codes = findCodeSpans(transcript)
     .map(({ startIndex, endIndex }) => words.slice(startIndex, endIndex))
-    .filter((spanWords) => !spanWords.every((word) => word === 'OH'))
     .map(readMostLikelyCode)
     // Within a sentence, letters without a digit are more likely noise than a route.
     .filter((code) => getRouteCodeError(code) === null && (/\d/u.test(code) || !hasOtherWords));

@@ -83,8 +83,11 @@ const TOKEN_PATTERN = /\d+(?:st|nd|rd|th)(?!\p{L})|\d+|[\p{L}\p{M}]+(?:'\p{L}+)?
 /** Speech models describe non-speech as "[BLANK_AUDIO]", "(wind blowing)" or "*cough*". */
 const ANNOTATION_PATTERN = /\[[^\]]*\]|(?:^|\s)(?:\([^)]*\)|\*[^*]+\*)/gu;
 
-function isNumeric(word: string | undefined): boolean {
-  return word !== undefined && (/^\d+$/u.test(word) || isNumberWord(word));
+/** The "Oh" of "Oh, seven twenty" is not a zero. */
+const INTERJECTION_PATTERN = /^\s*oh[,.!](?!\s*oh\b)/iu;
+
+function isNumeric(word: string): boolean {
+  return /^\d+$/u.test(word) || isNumberWord(word);
 }
 
 function isSpelledLetters(word: string): boolean {
@@ -94,12 +97,16 @@ function isSpelledLetters(word: string): boolean {
 
 function classifyToken(words: readonly string[], index: number, touchesDigit: boolean): TokenKind {
   const word = words[index] ?? '';
+  const previousWord = words[index - 1] ?? '';
+  const nextWord = words[index + 1] ?? '';
   if (FILLERS.has(word)) return 'filler';
   if (/^[-*/+_]$/u.test(word) || word in SPOKEN_SYMBOLS) return 'symbol';
   if (isNumeric(word) || word in REPEAT_COUNTS || touchesDigit) return 'code';
-  if ((word === 'A' || word === 'OH') && isNumeric(words[index - 1])) return 'code';
-  if (word === 'AND' && /^(HUNDRED|THOUSAND)$/u.test(words[index - 1] ?? '')) {
-    return isNumeric(words[index + 1]) ? 'code' : 'word';
+  const followsCode = isNumeric(previousWord) || previousWord in REPEAT_COUNTS;
+  if ((word === 'A' || word === 'OH') && followsCode) return 'code';
+  if (word === 'OH' && (isNumberWord(nextWord) || /^(\d|OH)$/u.test(nextWord))) return 'code';
+  if (word === 'AND' && /^(HUNDRED|THOUSAND)$/u.test(previousWord)) {
+    return isNumeric(nextWord) ? 'code' : 'word';
   }
   if (word in HOMOPHONES) return 'homophone';
   return isSpelledLetters(word) ? 'code' : 'word';
@@ -108,6 +115,7 @@ function classifyToken(words: readonly string[], index: number, touchesDigit: bo
 export function tokenizeTranscript(transcript: string): Transcript {
   const text = normalizeCharacters(transcript)
     .replace(ANNOTATION_PATTERN, ' ')
+    .replace(INTERJECTION_PATTERN, '')
     // A hyphen between words is spelling: "twenty-one", "S-B-S".
     .replace(/(\p{L})-(?=\p{L})/gu, '$1 ');
   const matches = Array.from(text.matchAll(TOKEN_PATTERN));
