@@ -19,9 +19,11 @@ function hasBandChanged(firstM: number, secondM: number): boolean {
   );
 }
 
+/** `isUrgent` announces a changed band without waiting for it to hold. */
 export function updateAccuracyReport(
   report: AccuracyReport | null,
   { accuracyM, timestampMs }: LocationFix,
+  isUrgent: boolean,
 ): { report: AccuracyReport; shouldAnnounce: boolean } {
   const announcedUpdate = { report: { accuracyM, changedSinceMs: null }, shouldAnnounce: true };
   if (report === null) return announcedUpdate;
@@ -29,7 +31,7 @@ export function updateAccuracyReport(
     return { report: { ...report, changedSinceMs: null }, shouldAnnounce: false };
   }
   const changedSinceMs = report.changedSinceMs ?? timestampMs;
-  return timestampMs - changedSinceMs >= CONFIRMATION_MS
+  return isUrgent || timestampMs - changedSinceMs >= CONFIRMATION_MS
     ? announcedUpdate
     : { report: { ...report, changedSinceMs }, shouldAnnounce: false };
 }

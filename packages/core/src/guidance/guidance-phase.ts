@@ -1,4 +1,4 @@
-import type { DistanceReport, GuidancePhase } from './guidance-state';
+import type { DistanceReport, DistanceSample, GuidancePhase } from './guidance-state';
 
 const MIN_CLOSE_RADIUS_M = 15;
 export const RESUME_MARGIN_M = 15;
@@ -14,6 +14,11 @@ const MIN_REPORT_INTERVAL_MS = 4000;
 const CERTAIN_CHANGE_RATIO = 5;
 const MIN_CONFIRMATION_MS = 5000;
 const CONFIRMATION_MS_PER_ACCURACY_M = 500;
+const AVERAGING_MS_PER_ACCURACY_M = 250;
+/** Below 1, because the average lags behind a rider who starts to walk. */
+const MIN_AVERAGE_STEP_RATIO = 0.75;
+/** The average must move against the trend by this many accuracy radii to reverse it. */
+const REVERSAL_RATIO = 1.5;
 
 export interface Measurement {
   distanceM: number;
@@ -43,17 +48,14 @@ function isConfirmed(sinceMs: number, { accuracyM, timestampMs }: Measurement): 
   return timestampMs - sinceMs >= durationMs;
 }
 
-function reportDistance(
-  { distanceM, timestampMs, hasDirection }: Measurement,
-  trend: DistanceReport['trend'],
-  hasStatedDirection = false,
-): PhaseUpdate {
+function startDirecting({ distanceM, timestampMs, hasDirection }: Measurement): PhaseUpdate {
+  const sample = { distanceM, averageDistanceM: distanceM, timestampMs };
   return {
     phase: {
       kind: 'directing',
-      report: { distanceM, timestampMs, trend },
-      reversalSinceMs: null,
-      hasStatedDirection: hasStatedDirection || hasDirection,
+      report: { ...sample, trend: 'approaching' },
+      latestSample: sample,
+      hasStatedDirection: hasDirection,
     },
     shouldAnnounce: true,
   };
@@ -69,37 +71,54 @@ function updateClosePhase(phase: PhaseOf<'close'>, measurement: Measurement): Ph
   const hasCertainlyLeft =
     distanceM > phase.radiusM + RESUME_MARGIN_M && isCertainChange(distanceM, measurement);
   return hasCertainlyLeft || isConfirmed(outsideSinceMs, measurement)
-    ? reportDistance(measurement, 'approaching')
+    ? startDirecting(measurement)
     : { phase: { ...phase, outsideSinceMs }, shouldAnnounce: false };
 }
 
-/**
- * Reported distances move one way, so that noise cannot make them alternate. The trend reverses
- * only on a change that is certain or confirmed.
- */
-function updateDirectingPhase(phase: PhaseOf<'directing'>, measurement: Measurement): PhaseUpdate {
-  const { report, hasStatedDirection } = phase;
+function updateSample(previous: DistanceSample, measurement: Measurement): DistanceSample {
   const { distanceM, accuracyM, timestampMs } = measurement;
-  const changeM = Math.abs(distanceM - report.distanceM);
-  const trend = distanceM < report.distanceM ? 'approaching' : 'receding';
-  const baseStepM = distanceM > FAR_DISTANCE_M ? FAR_REPORT_STEP_M : REPORT_STEP_M;
+  const elapsedMs = Math.max(0, timestampMs - previous.timestampMs);
+  const timeConstantMs = Math.max(1, accuracyM) * AVERAGING_MS_PER_ACCURACY_M;
+  const previousWeight = Math.exp(-elapsedMs / timeConstantMs);
+  const averageDistanceM = distanceM + previousWeight * (previous.averageDistanceM - distanceM);
+  return { distanceM, averageDistanceM, timestampMs };
+}
 
-  let reversalSinceMs: number | null = null;
-  let isDue = false;
-  if (trend === report.trend) {
-    const hasIntervalPassed = timestampMs - report.timestampMs >= MIN_REPORT_INTERVAL_MS;
-    const hasMoved = changeM >= Math.max(baseStepM, accuracyM / 2);
-    isDue = hasMoved && (hasIntervalPassed || isCertainChange(changeM, measurement));
-  } else if (changeM >= Math.max(baseStepM, 2 * accuracyM)) {
-    reversalSinceMs = phase.reversalSinceMs ?? timestampMs;
-    isDue = isCertainChange(changeM, measurement) || isConfirmed(reversalSinceMs, measurement);
-  }
+/** Reported distances move one way until the average reverses, so noise cannot alternate them. */
+function isReportDue(
+  previous: DistanceReport,
+  next: DistanceReport,
+  measurement: Measurement,
+): boolean {
+  const changeM = Math.abs(next.distanceM - previous.distanceM);
+  const baseStepM = next.distanceM > FAR_DISTANCE_M ? FAR_REPORT_STEP_M : REPORT_STEP_M;
+  const stepM = Math.max(baseStepM, measurement.accuracyM / 2);
+  if (changeM < stepM) return false;
+  if (isCertainChange(changeM, measurement)) return true;
+  if (next.timestampMs - previous.timestampMs < MIN_REPORT_INTERVAL_MS) return false;
 
-  if (isDue) return reportDistance(measurement, trend, hasStatedDirection);
-  if (measurement.hasDirection && !hasStatedDirection) {
-    return { phase: { ...phase, hasStatedDirection: true }, shouldAnnounce: true };
-  }
-  return { phase: { ...phase, reversalSinceMs }, shouldAnnounce: false };
+  const sign = next.trend === 'receding' ? 1 : -1;
+  const averageChangeM = sign * (next.averageDistanceM - previous.averageDistanceM);
+  return next.trend === previous.trend
+    ? averageChangeM >= MIN_AVERAGE_STEP_RATIO * stepM
+    : averageChangeM >= Math.max(stepM, REVERSAL_RATIO * measurement.accuracyM);
+}
+
+function updateDirectingPhase(phase: PhaseOf<'directing'>, measurement: Measurement): PhaseUpdate {
+  const latestSample = updateSample(phase.latestSample, measurement);
+  const trend = measurement.distanceM < phase.report.distanceM ? 'approaching' : 'receding';
+  const nextReport: DistanceReport = { ...latestSample, trend };
+  const isDue = isReportDue(phase.report, nextReport, measurement);
+  const isFirstDirection = measurement.hasDirection && !phase.hasStatedDirection;
+  return {
+    phase: {
+      kind: 'directing',
+      report: isDue ? nextReport : phase.report,
+      latestSample,
+      hasStatedDirection: phase.hasStatedDirection || isFirstDirection,
+    },
+    shouldAnnounce: isDue || isFirstDirection,
+  };
 }
 
 export function updateGuidancePhase(phase: GuidancePhase, measurement: Measurement): PhaseUpdate {
@@ -110,5 +129,5 @@ export function updateGuidancePhase(phase: GuidancePhase, measurement: Measureme
   }
   return phase.kind === 'directing'
     ? updateDirectingPhase(phase, measurement)
-    : reportDistance(measurement, 'approaching');
+    : startDirecting(measurement);
 }

@@ -24,29 +24,33 @@ export interface GuidanceEvent {
   note: string | null;
 }
 
-export interface DistanceReport {
+export interface DistanceSample {
   distanceM: number;
+  /** An exponential moving average, which shows the trend through noise. */
+  averageDistanceM: number;
   timestampMs: number;
+}
+
+export interface DistanceReport extends DistanceSample {
   trend: 'approaching' | 'receding';
 }
 
-/**
- * What the rider was last told. Each `…SinceMs` is the time from which every fix has contradicted
- * it, or null when the latest fix agrees.
- */
+/** What the rider was last told. */
 export type GuidancePhase =
   | { kind: 'initial' }
   | { kind: 'inaccurate' }
   | {
       kind: 'directing';
       report: DistanceReport;
-      reversalSinceMs: number | null;
+      latestSample: DistanceSample;
       hasStatedDirection: boolean;
     }
+  /** Every fix since `outsideSinceMs` was beyond the distance at which directions resume. */
   | { kind: 'close'; radiusM: number; outsideSinceMs: number | null };
 
 export interface AccuracyReport {
   accuracyM: number;
+  /** Every fix since this time was in another accuracy band. */
   changedSinceMs: number | null;
 }
 

@@ -96,7 +96,9 @@ function reduceUsableFix(state: GuidanceState, event: GuidanceEvent): GuidanceRe
     timestampMs: fix.timestampMs,
     hasDirection: relativeBearingDeg !== null,
   });
-  const accuracy = updateAccuracyReport(state.accuracyReport, fix);
+  // "Close" can mean 15 m or 100 m, so it must not be said under an outdated accuracy.
+  const isEnteringClose = position.shouldAnnounce && position.phase.kind === 'close';
+  const accuracy = updateAccuracyReport(state.accuracyReport, fix, isEnteringClose);
   const accuracyM = roundAccuracyM(fix.accuracyM);
   const view: GuidanceView =
     position.phase.kind === 'close'
