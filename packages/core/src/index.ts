@@ -4,5 +4,6 @@ export * from './camera';
 export * from './guidance';
 export * from './recognition';
 export * from './route-code';
+export * from './stop-search';
 export * from './stops';
 export * from './watch';

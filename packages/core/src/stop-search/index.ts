@@ -1,0 +1,3 @@
+export { filterStopsByName } from './filter-stops';
+export { rankNearbyStops } from './rank-stops';
+export { selectSearchKeywords } from './search-keywords';
