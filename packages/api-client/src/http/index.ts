@@ -1,3 +1,4 @@
-export { runWithDeadline } from './deadline';
+export { createAbortError, runWithDeadline } from './deadline';
+export { validateResponse } from './json-body';
 export { MAX_RESPONSE_BYTES, requestJson, type JsonRequest } from './request-json';
 export { createStatusError } from './status-error';
