@@ -1,0 +1,1 @@
+export { createTranscriptionClient, type TranscriptionOptions } from './transcription.api';
