@@ -1,1 +1,4 @@
-export {};
+export * from './config';
+export * from './onebusaway';
+export * from './paddlex';
+export * from './transcription';
