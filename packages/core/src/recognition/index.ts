@@ -1,1 +1,4 @@
 export { MATCH_CONFIDENCE, POSSIBLE_CONFIDENCE } from './confidence';
+export { planCloseUp } from './close-up';
+export { selectRouteCodes } from './select-route-codes';
+export { createFrameView, type Crop, type TextLine, type View } from './view';

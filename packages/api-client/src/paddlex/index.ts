@@ -1,0 +1,1 @@
+export { createPaddlexRecognizer, type PaddlexRecognizerOptions } from './paddlex.api';
