@@ -1,0 +1,34 @@
+import type { Ref } from 'react';
+import { StyleSheet, useWindowDimensions, View, type Text } from 'react-native';
+
+import { SPACE } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
+import { IconDisc } from './IconDisc';
+import { ScaledText } from './ScaledText';
+import type { StateContent } from './StateMessage';
+
+export interface HeroMessageProps extends StateContent {
+  titleRef?: Ref<Text>;
+}
+
+/** A large picture, a heading and one paragraph, centred in the free space of a screen. */
+export function HeroMessage({ icon, title, description, tone, titleRef }: HeroMessageProps) {
+  const { isStacked } = useTheme();
+  const { height } = useWindowDimensions();
+  return (
+    <View style={styles.hero}>
+      <IconDisc icon={icon} tone={tone} size={isStacked ? 96 : Math.round(height * 0.22)} />
+      <ScaledText ref={titleRef} variant="title" role="heading" isCentered style={styles.title}>
+        {title}
+      </ScaledText>
+      <ScaledText variant="lead" isCentered>
+        {description}
+      </ScaledText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.md },
+  title: { marginTop: SPACE.md },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View, type Text } from 'react-native';
+
+import { MIN_TARGET_SIZE, SPACE } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
+import { IconButton } from './IconButton';
+import { ScaledText } from './ScaledText';
+
+export interface ScreenTitleBarProps {
+  title: string;
+  titleRef?: Ref<Text>;
+  /** Shows the back button. */
+  onBack?(): void;
+  /** A control at the end of the bar. */
+  action?: ReactNode;
+}
+
+export function ScreenTitleBar({ title, titleRef, onBack, action }: ScreenTitleBarProps) {
+  const { isStacked } = useTheme();
+  return (
+    <View style={styles.bar}>
+      {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
+      <ScaledText
+        ref={titleRef}
+        variant="title"
+        role="heading"
+        style={isStacked ? styles.stackedTitle : styles.title}
+      >
+        {title}
+      </ScaledText>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: MIN_TARGET_SIZE,
+  },
+  title: { flex: 1 },
+  stackedTitle: { flexGrow: 1 },
+});
