@@ -4,6 +4,7 @@ export * from './camera';
 export * from './guidance';
 export * from './recognition';
 export * from './route-code';
+export * from './settings';
 export * from './stop-search';
 export * from './stops';
 export * from './watch';

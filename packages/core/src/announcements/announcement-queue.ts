@@ -17,9 +17,8 @@ export interface AnnouncementQueue {
   enqueue(...announcements: Announcement[]): void;
   /** Removes the playing and the waiting messages of these kinds. */
   cancel(...kinds: AnnouncementKind[]): void;
+  clear(): void;
   waitUntilIdle(): Promise<void>;
-  /** The number of messages that are playing or waiting. */
-  getSize(): number;
 }
 
 interface QueueEntry {
@@ -94,9 +93,12 @@ export function createAnnouncementQueue(
       removeEntries(({ announcement }) => kinds.includes(announcement.kind));
       playNext();
     },
+    clear() {
+      removeEntries(() => true);
+      playNext();
+    },
     waitUntilIdle() {
       return playing ? new Promise((resolve) => idleCallbacks.push(resolve)) : Promise.resolve();
     },
-    getSize: () => waiting.length + (playing ? 1 : 0),
   };
 }

@@ -8,6 +8,7 @@ export type AnnouncementKind =
   | 'watch'
   /** Any other result of the camera. */
   | 'detection'
+  /** A service alert, or a warning about the watch. It is repeated if interrupted. */
   | 'alert'
   /** The watch's status, on the rider's request. */
   | 'status'
@@ -15,6 +16,8 @@ export type AnnouncementKind =
   | 'sample'
   /** What a screen says about itself. */
   | 'screen'
+  /** A change of condition, such as an outage, that adds to what the screen said. */
+  | 'notice'
   /** A camera hint or a walking direction. */
   | 'hint';
 
@@ -48,6 +51,7 @@ export const ANNOUNCEMENT_POLICIES: Record<AnnouncementKind, AnnouncementPolicy>
   status: { priority: 1, maxAgeMs: 15_000, usesAppVoice: true, replacesSameKind: true },
   sample: { priority: 0, maxAgeMs: 60_000, usesAppVoice: true, replacesSameKind: true },
   screen: { priority: 0, maxAgeMs: 20_000, usesAppVoice: false, replacesSameKind: true },
+  notice: { priority: 0, maxAgeMs: 20_000, usesAppVoice: false, replacesSameKind: false },
   hint: { priority: 0, maxAgeMs: 10_000, usesAppVoice: false, replacesSameKind: true },
 };
 

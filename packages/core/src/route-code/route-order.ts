@@ -22,7 +22,7 @@ export function compareRouteCodes(first: string, second: string): number {
 }
 
 /** Returns a copy of `routes` in the natural order of their codes, then by destination. */
-export function sortRoutes(routes: readonly Route[]): Route[] {
+export function sortRoutes<Item extends Route>(routes: readonly Item[]): Item[] {
   return routes
     .map((route) => ({ route, sortKey: getSortKey(route.code) }))
     .sort(

@@ -12,18 +12,18 @@ import { sortRoutes } from './route-order';
 const MAX_EDIT_DISTANCE = 2;
 const MAX_ALTERNATIVE_CODE_COUNT = 3;
 
-export type RouteSearchResult =
-  | { kind: 'all'; routes: Route[] }
-  | { kind: 'matches'; routes: Route[] }
+export type RouteSearchResult<Item extends Route = Route> =
+  | { kind: 'all'; routes: Item[] }
+  | { kind: 'matches'; routes: Item[] }
   | { kind: 'invalid'; message: string }
   /** `alternatives` holds up to three codes, each with all of its destinations. */
-  | { kind: 'no-match'; code: string; alternatives: Route[] };
+  | { kind: 'no-match'; code: string; alternatives: Item[] };
 
-type RoutesByKey = ReadonlyMap<string, Route[]>;
+type RoutesByKey<Item> = ReadonlyMap<string, Item[]>;
 
 /** The map's iteration order is the order of `routes`. */
-function groupRoutesByKey(routes: readonly Route[]): RoutesByKey {
-  const routesByKey = new Map<string, Route[]>();
+function groupRoutesByKey<Item extends Route>(routes: readonly Item[]): RoutesByKey<Item> {
+  const routesByKey = new Map<string, Item[]>();
   for (const route of routes) {
     const key = getSearchKey(route.code);
     const group = routesByKey.get(key);
@@ -33,7 +33,7 @@ function groupRoutesByKey(routes: readonly Route[]): RoutesByKey {
   return routesByKey;
 }
 
-function findMatches(inputKey: string, routesByKey: RoutesByKey): Route[] {
+function findMatches<Item extends Route>(inputKey: string, routesByKey: RoutesByKey<Item>): Item[] {
   const prefixMatches = Array.from(routesByKey)
     .filter(([key]) => key !== inputKey && key.startsWith(inputKey))
     .flatMap(([, routes]) => routes);
@@ -44,7 +44,10 @@ function replaceConfusableLetters(key: string): string {
   return key.replace(/O/gu, '0').replace(/I/gu, '1');
 }
 
-function rankRouteAlternatives(inputKey: string, routesByKey: RoutesByKey): Route[] {
+function rankRouteAlternatives<Item extends Route>(
+  inputKey: string,
+  routesByKey: RoutesByKey<Item>,
+): Item[] {
   const confusableInput = replaceConfusableLetters(inputKey);
   return Array.from(routesByKey)
     .map(([key, routes]) => ({ key, routes, distance: getEditDistance(inputKey, key) }))
@@ -65,7 +68,10 @@ function rankRouteAlternatives(inputKey: string, routesByKey: RoutesByKey): Rout
 }
 
 /** Matching precedes validation, because feeds have codes that break the rule for input. */
-export function searchRoutes(text: string, routes: readonly Route[]): RouteSearchResult {
+export function searchRoutes<Item extends Route>(
+  text: string,
+  routes: readonly Item[],
+): RouteSearchResult<Item> {
   if (text.length > MAX_INPUT_LENGTH) return { kind: 'invalid', message: TOO_LONG_MESSAGE };
   const inputKey = getSearchKey(text);
   const sortedRoutes = sortRoutes(routes);

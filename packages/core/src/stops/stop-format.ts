@@ -32,3 +32,11 @@ export function formatSpokenDistance(distanceM: number): string {
   const { value, unit } = roundDistance(distanceM);
   return `${value} ${unit === 'm' ? 'metre' : 'kilometre'}${value === 1 ? '' : 's'}`;
 }
+
+/** Returns "Market Street and 5th Avenue, northbound, 24 metres". */
+export function formatSpokenStopWithDistance(stop: Stop): string {
+  const spokenStop = formatSpokenStop(stop);
+  return stop.distanceM === null
+    ? spokenStop
+    : `${spokenStop}, ${formatSpokenDistance(stop.distanceM)}`;
+}
