@@ -1,0 +1,145 @@
+import {
+  classifyRecognition,
+  createCameraCueState,
+  EMPTY_SIGHTING_HISTORY,
+  getVerdict,
+  isPointingAtGround,
+  reduceCameraCues,
+  selectCameraHint,
+  type CameraHint,
+  type RecognitionReport,
+  type Sighting,
+} from '@buscue/core';
+import type { BusRecognizer, MotionSample, RecognitionResult } from '@buscue/types';
+import { v4 as createUuid } from 'uuid';
+
+import type { CaptureFrame, Unsubscribe } from '../../device/device.types';
+import type { AppRuntime } from '../../runtime/app-runtime';
+
+const FRAME_INTERVAL_MS = 2_000;
+/** A single failed capture is common while the camera settles. */
+const MAX_CAPTURE_FAILURE_COUNT = 3;
+/** How long a result stays on screen after its bus has left the frame. */
+const REPORT_DURATION_MS = 5_000;
+
+export const RECOGNITION_UNAVAILABLE_TEXT = 'Recognition unavailable offline';
+
+export interface ScanState {
+  isUnavailable: boolean;
+  hint: CameraHint | null;
+  report: RecognitionReport | null;
+}
+
+export const INITIAL_SCAN_STATE: ScanState = { isUnavailable: false, hint: null, report: null };
+
+export interface ScanSessionOptions {
+  recognizer: BusRecognizer;
+  captureFrame: CaptureFrame;
+  getStopRouteCodes(): readonly string[];
+  onChange(state: ScanState): void;
+  onCameraFailure(): void;
+}
+
+/** Reads a frame every 2 s, one at a time, and announces the results until it is stopped. */
+export function startScanSession(runtime: AppRuntime, options: ScanSessionOptions): Unsubscribe {
+  const { services, stores, announcer, watchController } = runtime;
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  let state = INITIAL_SCAN_STATE;
+  let history = EMPTY_SIGHTING_HISTORY;
+  let cues = createCameraCueState(Date.now());
+  let motion: MotionSample | null = null;
+  let reportedAtMs = 0;
+  let captureFailureCount = 0;
+  let frameTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function updateState(changes: Partial<ScanState>) {
+    state = { ...state, ...changes };
+    options.onChange(state);
+  }
+
+  function reportOutage() {
+    if (!state.isUnavailable) {
+      announcer.enqueue({ kind: 'detection', text: RECOGNITION_UNAVAILABLE_TEXT });
+    }
+    updateState({ isUnavailable: true, hint: null, report: null });
+  }
+
+  function playCue(hint: CameraHint | null, hasSpokenResult: boolean) {
+    const update = reduceCameraCues(cues, { nowMs: Date.now(), hint, hasSpokenResult });
+    cues = update.state;
+    if (update.announcement) announcer.enqueue({ kind: 'hint', text: update.announcement });
+  }
+
+  function recordSighting(sighting: Sighting) {
+    const { watch } = stores.watch.getState();
+    stores.recognitions.getState().addRecognition({
+      id: createUuid(),
+      watchId: watch?.id ?? null,
+      detectedCode: sighting.code,
+      confidence: sighting.confidence,
+      matched: getVerdict(sighting, watch) === 'match',
+      at: new Date().toISOString(),
+    });
+  }
+
+  function handleResult(result: RecognitionResult, hint: CameraHint | null) {
+    const nowMs = Date.now();
+    const classification = classifyRecognition(history, result, nowMs);
+    history = classification.history;
+    const report = watchController.reportSightings(classification.sightings);
+    classification.sightings.filter(({ isRepeat }) => !isRepeat).forEach(recordSighting);
+
+    if (report) reportedAtMs = nowMs;
+    else if (state.isUnavailable) announcer.enqueue({ kind: 'hint', text: 'Recognition is back' });
+    playCue(hint, Boolean(report?.announcement) || state.isUnavailable);
+    const recentReport = nowMs - reportedAtMs < REPORT_DURATION_MS ? state.report : null;
+    updateState({ isUnavailable: false, hint, report: report ?? recentReport });
+  }
+
+  async function scanFrame() {
+    if (!stores.device.getState().isConnected) return reportOutage();
+    if (isPointingAtGround(motion)) {
+      playCue('pointing-down', false);
+      return updateState({ hint: 'pointing-down', report: null });
+    }
+
+    const frame = await options.captureFrame().catch(() => null);
+    if (signal.aborted) return;
+    captureFailureCount = frame ? 0 : captureFailureCount + 1;
+    if (captureFailureCount >= MAX_CAPTURE_FAILURE_COUNT) options.onCameraFailure();
+    if (!frame) return;
+
+    const hint = selectCameraHint({ motion, exposureValue: frame.exposureValue });
+    // The phone may have been lowered during the capture.
+    if (hint === 'pointing-down') return;
+    const result = await options.recognizer
+      .recognize(frame.jpegBase64, { signal, stopRouteCodes: options.getStopRouteCodes() })
+      .catch(() => null);
+    if (signal.aborted) return;
+    if (result) handleResult(result, hint);
+    else reportOutage();
+  }
+
+  async function runFrameLoop() {
+    const startedAtMs = Date.now();
+    await scanFrame();
+    if (signal.aborted) return;
+    const elapsedMs = Math.abs(Date.now() - startedAtMs);
+    frameTimer = setTimeout(runFrameLoop, Math.max(0, FRAME_INTERVAL_MS - elapsedMs));
+  }
+
+  const unsubscribeMotion = services.motion.subscribe((sample) => {
+    motion = sample;
+  });
+  stores.device.setState({ isCameraOpen: true });
+  void runFrameLoop();
+
+  return () => {
+    abortController.abort();
+    clearTimeout(frameTimer);
+    unsubscribeMotion();
+    stores.device.setState({ isCameraOpen: false });
+    announcer.cancel('hint', 'detection');
+  };
+}

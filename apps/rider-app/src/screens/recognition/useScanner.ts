@@ -1,0 +1,48 @@
+import type { BusRecognizer } from '@buscue/types';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { CaptureFrame } from '../../device/device.types';
+import { useIsVisible } from '../../hooks/useIsVisible';
+import { useAppStore, useRuntime } from '../../runtime/runtime.hooks';
+import { INITIAL_SCAN_STATE, startScanSession } from './scan-session';
+import { useStopRouteCodes } from './useStopRouteCodes';
+
+const CAMERA_START_TIMEOUT_MS = 8_000;
+
+/** Runs a scan session while the camera is ready. The camera pauses on a match. */
+export function useScanner(recognizer: BusRecognizer, onCameraFailure: () => void) {
+  const runtime = useRuntime();
+  const isConfirmed = useAppStore('watch', ({ watch }) => watch?.state === 'confirmed');
+  const [scan, setScan] = useState(INITIAL_SCAN_STATE);
+  const [camera, setCamera] = useState<{ captureFrame: CaptureFrame } | null>(null);
+  const getStopRouteCodes = useEffectEvent(useStopRouteCodes());
+  const reportCameraFailure = useEffectEvent(onCameraFailure);
+
+  const hasMatch = scan.report?.verdict === 'match' && isConfirmed;
+  const isCameraOn = useIsVisible() && !hasMatch;
+  if (!isCameraOn && camera) setCamera(null);
+  // A match is displayed only while its watch is confirmed.
+  if (scan.report?.verdict === 'match' && !isConfirmed) setScan(INITIAL_SCAN_STATE);
+
+  useEffect(() => {
+    if (!isCameraOn) return;
+    if (!camera) {
+      const timer = setTimeout(reportCameraFailure, CAMERA_START_TIMEOUT_MS);
+      return () => clearTimeout(timer);
+    }
+    return startScanSession(runtime, {
+      recognizer,
+      captureFrame: camera.captureFrame,
+      getStopRouteCodes,
+      onChange: setScan,
+      onCameraFailure: reportCameraFailure,
+    });
+  }, [camera, isCameraOn, recognizer, runtime]);
+
+  return {
+    scan,
+    hasMatch,
+    isCameraOn,
+    handleCameraReady: (captureFrame: CaptureFrame) => setCamera({ captureFrame }),
+  };
+}

@@ -1,0 +1,67 @@
+import { formatDistance, type GuidanceView } from '@buscue/core';
+import { FigureWithUnit, IconDisc, PulsingView, ScaledText, SPACE, useTheme } from '@buscue/ui';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+interface GuidanceDialProps {
+  view: GuidanceView;
+  /** The guidance as one sentence, for screen readers. */
+  label: string;
+}
+
+function DialContent({ view, label }: GuidanceDialProps) {
+  const { isStacked } = useTheme();
+  const { height } = useWindowDimensions();
+  const size = isStacked ? 140 : Math.round(height * 0.23);
+
+  if (view.kind === 'locating') {
+    return (
+      <>
+        <PulsingView>
+          <IconDisc icon="crosshairs-gps" size={size} />
+        </PulsingView>
+        <ScaledText variant="subtitle" isCentered style={styles.heading}>
+          {label}
+        </ScaledText>
+      </>
+    );
+  }
+  if (view.kind === 'close') {
+    return (
+      <>
+        <IconDisc icon="bus-stop" tone="sign" size={size} />
+        <ScaledText variant="title" isCentered style={styles.heading}>
+          The stop is close
+        </ScaledText>
+        <ScaledText isCentered>Location cannot place the pole exactly.</ScaledText>
+      </>
+    );
+  }
+  const [figure = '', unit] = formatDistance(view.distanceM).split(/\s/u);
+  return (
+    <>
+      <IconDisc
+        icon={view.relativeBearingDeg === null ? 'compass-off' : 'arrow-up-bold'}
+        tone="sign"
+        size={size}
+        rotationDeg={view.relativeBearingDeg ?? 0}
+      />
+      <FigureWithUnit figure={figure} unit={unit} />
+      <ScaledText variant="title" isCentered>
+        {view.clockHour === null ? 'Direction unknown' : `at ${view.clockHour} o’clock`}
+      </ScaledText>
+    </>
+  );
+}
+
+export function GuidanceDial(props: GuidanceDialProps) {
+  return (
+    <View accessible aria-label={props.label} style={styles.dial}>
+      <DialContent {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dial: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  heading: { marginTop: SPACE.md },
+});

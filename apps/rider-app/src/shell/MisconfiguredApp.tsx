@@ -1,0 +1,26 @@
+import type { ConfigProblem } from '@buscue/api-client';
+import { HeroMessage, NoticeBanner, ScreenLayout } from '@buscue/ui';
+
+import { AppShell } from './AppShell';
+
+interface MisconfiguredAppProps {
+  problems: readonly ConfigProblem[];
+}
+
+/** Shown in place of the app when the build's settings are invalid. */
+export function MisconfiguredApp({ problems }: MisconfiguredAppProps) {
+  return (
+    <AppShell isReady>
+      <ScreenLayout>
+        <HeroMessage
+          icon="wrench"
+          title="BusCue is not set up"
+          description="This copy cannot reach a bus service. Pass the details below to whoever gave you the app."
+        />
+        {problems.map(({ setting, message }) => (
+          <NoticeBanner key={setting} tone="failure" icon="alert" text={setting} detail={message} />
+        ))}
+      </ScreenLayout>
+    </AppShell>
+  );
+}
