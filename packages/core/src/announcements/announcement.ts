@@ -12,6 +12,8 @@ export type AnnouncementKind =
   | 'alert'
   /** The watch's status, on the rider's request. */
   | 'status'
+  /** The start or the end of a recognition outage. */
+  | 'scanner'
   /** A speech or vibration sample in Settings. */
   | 'sample'
   /** What a screen says about itself. */
@@ -49,6 +51,7 @@ export const ANNOUNCEMENT_POLICIES: Record<AnnouncementKind, AnnouncementPolicy>
   detection: { priority: 2, maxAgeMs: 5_000, usesAppVoice: true, replacesSameKind: false },
   alert: { priority: 1, maxAgeMs: 120_000, usesAppVoice: true, replacesSameKind: false },
   status: { priority: 1, maxAgeMs: 15_000, usesAppVoice: true, replacesSameKind: true },
+  scanner: { priority: 1, maxAgeMs: 60_000, usesAppVoice: true, replacesSameKind: true },
   sample: { priority: 0, maxAgeMs: 60_000, usesAppVoice: true, replacesSameKind: true },
   screen: { priority: 0, maxAgeMs: 20_000, usesAppVoice: false, replacesSameKind: true },
   notice: { priority: 0, maxAgeMs: 20_000, usesAppVoice: false, replacesSameKind: false },

@@ -60,7 +60,7 @@ export function startScanSession(runtime: AppRuntime, options: ScanSessionOption
 
   function reportOutage() {
     if (!state.isUnavailable) {
-      announcer.enqueue({ kind: 'detection', text: RECOGNITION_UNAVAILABLE_TEXT });
+      announcer.enqueue({ kind: 'scanner', text: RECOGNITION_UNAVAILABLE_TEXT });
     }
     updateState({ isUnavailable: true, hint: null, report: null });
   }
@@ -87,11 +87,11 @@ export function startScanSession(runtime: AppRuntime, options: ScanSessionOption
     const nowMs = Date.now();
     const classification = classifyRecognition(history, result, nowMs);
     history = classification.history;
+    if (state.isUnavailable) announcer.enqueue({ kind: 'scanner', text: 'Recognition is back' });
     const report = watchController.reportSightings(classification.sightings);
     classification.sightings.filter(({ isRepeat }) => !isRepeat).forEach(recordSighting);
 
     if (report) reportedAtMs = nowMs;
-    else if (state.isUnavailable) announcer.enqueue({ kind: 'hint', text: 'Recognition is back' });
     playCue(hint, Boolean(report?.announcement) || state.isUnavailable);
     const recentReport = nowMs - reportedAtMs < REPORT_DURATION_MS ? state.report : null;
     updateState({ isUnavailable: false, hint, report: report ?? recentReport });
@@ -140,6 +140,6 @@ export function startScanSession(runtime: AppRuntime, options: ScanSessionOption
     clearTimeout(frameTimer);
     unsubscribeMotion();
     stores.device.setState({ isCameraOpen: false });
-    announcer.cancel('hint', 'detection');
+    announcer.cancel('hint', 'detection', 'scanner');
   };
 }
