@@ -32,6 +32,25 @@ export function isSameRow(first: Box, second: Box): boolean {
   return Math.abs(first.y - second.y) <= Math.max(first.height, second.height) * 0.6;
 }
 
+/** True when `other` is within the given gaps of `box`, both in multiples of `box.height`. */
+export function isNear(box: Box, other: Box, maxGap: { x: number; y: number }): boolean {
+  return (
+    getHorizontalGap(box, other) <= box.height * maxGap.x &&
+    getVerticalGap(box, other) <= box.height * maxGap.y
+  );
+}
+
+/** True when the height of `other`, in multiples of `box.height`, is within `range`. */
+export function hasHeightRatio(box: Box, other: Box, range: { min: number; max: number }): boolean {
+  return other.height >= box.height * range.min && other.height <= box.height * range.max;
+}
+
+export function getOverlapArea(first: Box, second: Box): number {
+  const width = Math.min(first.width, second.width, -getHorizontalGap(first, second));
+  const height = Math.min(first.height, second.height, -getVerticalGap(first, second));
+  return Math.max(0, width) * Math.max(0, height);
+}
+
 export function getEnclosingBox(boxes: readonly Box[]): Box {
   const left = Math.min(...boxes.map((box) => box.x - box.width / 2));
   const right = Math.max(...boxes.map((box) => box.x + box.width / 2));

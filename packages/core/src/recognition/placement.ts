@@ -1,169 +1,104 @@
-import { getRouteCodeKey } from '../route-code';
-import { getHorizontalGap, getVerticalGap, isSamePosition, isSameRow, type Box } from './box';
-import { isRouteCodeReading, type Reading } from './readings';
-import type { SceneLine } from './scene';
-import { hasDepartureTime, hasStopLabel, isVehicleId, isWord } from './text-shapes';
+import { hasHeightRatio, isNear, isSamePosition, isSameRow, type Box } from './box';
+import type { Reading } from './readings';
+import { MIN_WORD_SCORE, type Scene } from './scene';
+import { isOnStopSign, isOtherRouteNumber } from './stop-sign';
+import { isSpeedLimit } from './text-shapes';
+import { isFleetNumberPosition, isRouteNumberPosition } from './vehicle';
 
 /** What the surrounding text says that a number is. */
 export type Placement =
-  /** Part of a route list, a departure board or a stop's sign. */
-  | 'stop-sign'
-  /** Level with a plate, where a fleet number is painted. */
+  /** In a route list, on a departure board or under a heading. */
+  | 'fixed-sign'
+  /** Just above a plate, where a fleet number is painted. */
   | 'bodywork'
-  /** Beside or above a destination. */
-  | 'destination-sign'
-  /** Where a destination sign would be on the vehicle whose plate was read. */
-  | 'vehicle-front'
+  /** Beside or above a destination, or where a route number is on a vehicle with a plate. */
+  | 'bus'
+  /** Alone, small and near the horizon, as on a bus whose other text is too far away to read. */
+  | 'distant'
   | 'unknown';
 
-export interface Surroundings {
-  scene: readonly SceneLine[];
-  readings: readonly Reading[];
-  stopRouteCodes: readonly string[];
-}
+// Gaps and heights are multiples of the number's height, so that they hold at any distance.
+const DESTINATION_BESIDE = { height: { min: 0.25, max: 1.5 }, gap: { x: 3, y: 0 } };
+const DESTINATION_BELOW = { height: { min: 0.25, max: 0.9 }, gap: { x: 0, y: 1 } };
+const HEADING_GAP = { x: -0.2, y: 1.5 };
+const ISOLATION_GAP = { x: 1, y: 3 };
+const SAME_SIGN_GAP = { x: 3, y: 1 };
+const MIN_RIVAL_HEIGHT_RATIO = 0.8;
 
-/** Scripts that the model does not know still come back as letters, with a low score. */
-const MIN_WORD_SCORE = 0.4;
-const MIN_NUMBER_SCORE = 0.6;
+/** A plate is a third as tall as a route number, and is legible from about 14 px. */
+const MAX_DISTANT_HEIGHT_PX = 40;
+/** In frame heights from the middle. The stop's own sign is close, and so well above the horizon. */
+const MAX_HORIZON_OFFSET = 0.2;
 
-// Distances are multiples of the number's own height, so that they hold at any range.
-
-function isNear(box: Box, other: Box, maxGapX: number, maxGapY: number): boolean {
-  return (
-    getHorizontalGap(box, other) <= box.height * maxGapX &&
-    getVerticalGap(box, other) <= box.height * maxGapY
-  );
-}
-
-function hasHeightRatio(box: Box, other: Box, minRatio: number, maxRatio: number): boolean {
-  return other.height >= box.height * minRatio && other.height <= box.height * maxRatio;
-}
-
-/** True for several of the stop's codes with the spaces lost: `105106147`. */
-function isJoinedCodeList(text: string, keys: readonly string[]): boolean {
-  const listEnds = new Set([0]);
-  for (const offset of listEnds) {
-    for (const key of keys) if (text.startsWith(key, offset)) listEnds.add(offset + key.length);
-  }
-  return listEnds.has(text.length) && !keys.includes(text);
-}
-
-export function isRouteListLine(line: SceneLine, stopRouteCodes: readonly string[]): boolean {
-  const text = line.text.replace(/[\s,./·]/g, '');
-  return text.length >= 4 && isJoinedCodeList(text, stopRouteCodes.map(getRouteCodeKey));
-}
-
-/** A bus shows one number. Several of one size, close together, are a list. */
-function isInRouteList({ text, box }: Reading, surroundings: Surroundings): boolean {
-  const isListNeighbour = (other: Box) =>
-    hasHeightRatio(box, other, 0.6, 1.7) && isNear(box, other, 2.5, 2);
-  return (
-    surroundings.readings.some(
-      (other) =>
-        other.score >= MIN_NUMBER_SCORE &&
-        isRouteCodeReading(other) &&
-        (other.stopCode !== null || other.text.length > 1) &&
-        !text.includes(other.text) &&
-        !isSamePosition(box, other.box) &&
-        isListNeighbour(other.box),
-    ) ||
-    surroundings.scene.some(
-      (line) => isListNeighbour(line.box) && isRouteListLine(line, surroundings.stopRouteCodes),
-    )
-  );
-}
-
-function isOnDepartureBoard(box: Box, scene: readonly SceneLine[]): boolean {
-  return scene.some(
-    (line) =>
-      hasDepartureTime(line.text) &&
-      hasHeightRatio(box, line.box, 0.4, 1.7) &&
-      isNear(box, line.box, 15, 0.5),
-  );
-}
-
-function isUnderStopLabel(box: Box, scene: readonly SceneLine[]): boolean {
-  return scene.some((line) => hasStopLabel(line.text) && isNear(box, line.box, 2, 5));
-}
-
-export function findVehicleIds({ scene, stopRouteCodes }: Surroundings): SceneLine[] {
-  const keys = stopRouteCodes.map(getRouteCodeKey);
-  return scene.filter(
-    (line) =>
-      line.score >= MIN_NUMBER_SCORE &&
-      isVehicleId(line.text) &&
-      !keys.includes(getRouteCodeKey(line.text)) &&
-      !isRouteListLine(line, stopRouteCodes),
-  );
-}
-
-/**
- * A plate is about 0.5 m wide, and a destination sign is 2 to 3.5 m above it on a front 2.5 m wide.
- * Returns the area in which the sign's centre can lie.
- */
-export function getSignArea(plate: Box): Box {
-  return {
-    x: plate.x,
-    y: plate.y - plate.width * 5.2,
-    width: plate.width * 7,
-    height: plate.width * 4.8,
-  };
-}
-
-export function isAbovePlate(box: Box, plate: Box): boolean {
-  return isSamePosition(getSignArea(plate), { ...box, width: 0, height: 0 });
-}
-
-function isLevelWithPlate(box: Box, plate: Box): boolean {
-  return (
-    !isSamePosition(box, plate) &&
-    box.height < plate.height * 1.5 &&
-    plate.y > box.y &&
-    plate.y - box.y < plate.width * 2 &&
-    Math.abs(plate.x - box.x) < plate.width * 3
-  );
-}
-
-function findWordBoxes(scene: readonly SceneLine[]): Box[] {
-  return scene
-    .filter((line) => line.score >= MIN_WORD_SCORE && isWord(line.text))
+function findWordBoxes(box: Box, { names }: Scene): Box[] {
+  return names
     .flatMap((line) => line.tokens)
-    .filter((token) => !/\d/.test(token.text))
+    .filter((token) => !/\d/.test(token.text) && !isSamePosition(token.box, box))
     .map((token) => token.box);
 }
 
 /** The route number is the largest text of a destination sign. */
 function isDestinationOf(box: Box, word: Box): boolean {
-  if (isSameRow(box, word)) return hasHeightRatio(box, word, 0.25, 1.5) && isNear(box, word, 3, 0);
-  return word.y > box.y && hasHeightRatio(box, word, 0.25, 0.9) && isNear(box, word, 0, 1);
-}
-
-/** A stop's sign has its name or logo above the routes. A destination sign has no heading. */
-function isHeadingOf(box: Box, word: Box): boolean {
-  return word.y < box.y - box.height * 0.6 && isNear(box, word, -0.2, 1.5);
-}
-
-export function classifyPlacement(reading: Reading, surroundings: Surroundings): Placement {
-  const { box } = reading;
-  const { scene } = surroundings;
-  if (
-    isInRouteList(reading, surroundings) ||
-    isOnDepartureBoard(box, scene) ||
-    isUnderStopLabel(box, scene)
-  ) {
-    return 'stop-sign';
-  }
-
-  const plates = findVehicleIds(surroundings).map((line) => line.box);
-  const isOnVehicleFront = plates.some(
-    (plate) => isAbovePlate(box, plate) && box.height >= plate.height * 0.7,
+  const isBeside = isSameRow(box, word);
+  const { height, gap } = isBeside ? DESTINATION_BESIDE : DESTINATION_BELOW;
+  return (
+    (isBeside || word.y > box.y) && hasHeightRatio(box, word, height) && isNear(box, word, gap)
   );
-  if (!isOnVehicleFront && plates.some((plate) => isLevelWithPlate(box, plate))) return 'bodywork';
+}
 
-  const words = findWordBoxes(scene).filter((word) => !isSamePosition(word, box));
-  const hasHeading = words.some((word) => isHeadingOf(box, word));
-  if (words.some((word) => isDestinationOf(box, word)) && (isOnVehicleFront || !hasHeading)) {
-    return 'destination-sign';
+/** A stop's sign has a name or a logo above its routes. A destination sign has no heading. */
+function isHeadingOf(box: Box, word: Box): boolean {
+  return word.y < box.y - box.height / 2 && isNear(box, word, HEADING_GAP);
+}
+
+/** True for the `66` of `720 Route 66 Mall`: its sign has another number that may be the route. */
+function isInsideDestination(reading: Reading, { readings }: Scene): boolean {
+  return (
+    reading.lineBox.width > reading.box.width &&
+    readings.some(
+      (other) =>
+        isOtherRouteNumber(reading, other) &&
+        (other.stopCode !== null || other.text.length >= reading.text.length) &&
+        other.box.height >= reading.box.height * MIN_RIVAL_HEIGHT_RATIO &&
+        isSameRow(other.box, reading.box) &&
+        isNear(reading.lineBox, other.box, SAME_SIGN_GAP),
+    )
+  );
+}
+
+function isDistantNumber({ text, box }: Reading, { lines, frameSize }: Scene): boolean {
+  const hasTextAboveOrBelow = lines.some(
+    (line) =>
+      line.score >= MIN_WORD_SCORE &&
+      line.text.length > 1 &&
+      !isSameRow(box, line.box) &&
+      isNear(box, line.box, ISOLATION_GAP),
+  );
+  return (
+    text.length > 1 &&
+    !isSpeedLimit(text) &&
+    !hasTextAboveOrBelow &&
+    box.height <= MAX_DISTANT_HEIGHT_PX &&
+    Math.abs(box.y / frameSize.height - 0.5) <= MAX_HORIZON_OFFSET
+  );
+}
+
+export function classifyPlacement(reading: Reading, scene: Scene): Placement {
+  if (isOnStopSign(reading, scene)) return 'fixed-sign';
+
+  const { box } = reading;
+  const hasPlate = scene.plates.some((plate) => isRouteNumberPosition(box, plate));
+  if (!hasPlate && scene.plates.some((plate) => isFleetNumberPosition(box, plate.box)))
+    return 'bodywork';
+  if (isInsideDestination(reading, scene)) return 'unknown';
+
+  const words = findWordBoxes(box, scene);
+  const hasDestination = words.some((word) => isDestinationOf(box, word));
+  // An advert or a shop front can be above a bus's sign, so these two together outweigh a heading.
+  if (hasDestination && hasPlate) return 'bus';
+  if (words.some((word) => isHeadingOf(box, word))) {
+    return hasDestination || hasPlate ? 'unknown' : 'fixed-sign';
   }
-  return isOnVehicleFront ? 'vehicle-front' : 'unknown';
+  if (hasDestination || hasPlate) return 'bus';
+  return isDistantNumber(reading, scene) ? 'distant' : 'unknown';
 }

@@ -1,6 +1,6 @@
 import { getRouteCodeKey } from '../route-code';
 import { getEnclosingBox, getHorizontalGap, isSamePosition, isSameRow } from './box';
-import type { PlacedText, SceneLine, Token } from './scene';
+import type { TokenizedLine, Token } from './tokens';
 import { hasRouteCodeShape, isLocationLabel, isUnit, isVehicleId, isWord } from './text-shapes';
 
 /** A possible route code in one view. `text` is its comparison key. */
@@ -11,6 +11,8 @@ export interface Reading extends Token {
   isCorrected: boolean;
   /** True when the text around it may be more of the same number. */
   isFragment: boolean;
+  /** True when a single letter adjoins it, as in `720 A`. Implies `isFragment`. */
+  hasAffix: boolean;
 }
 
 /** `M15 SBS` and `C Line` are several tokens. */
@@ -18,6 +20,12 @@ const MAX_CODE_TOKEN_COUNT = 3;
 /** In text heights. The characters of one code stand closer together than this. */
 const MAX_CHARACTER_GAP = 0.35;
 const MIN_FRAGMENT_SCORE = 0.5;
+/** A suffix letter may be set small, but the digits of one number are the same size. */
+const MIN_DIGIT_HEIGHT_RATIO = 0.6;
+
+function isSingleLetter(text: string): boolean {
+  return /^[A-Z]$/.test(text);
+}
 
 function trimPunctuation(text: string): string {
   return text.replace(/^[.,:·'"([]+(?=\p{L})|^[·'"([]+|[.,:·'")\]]+$/gu, '');
@@ -28,8 +36,11 @@ function removeLetterHyphens(key: string): string {
   return key.replace(/-(\p{L})/gu, '$1').replace(/(\p{L})-/gu, '$1');
 }
 
+/** An I at either end stays, because the edge of a sign or a pole is also read as one. */
 function foldConfusableLetters(key: string): string {
-  return /\d/.test(key) ? key.replace(/O/g, '0').replace(/I/g, '1') : key;
+  return /\d/.test(key)
+    ? key.replace(/O/g, '0').replace(/(.)I(?=.)/g, (_match, before) => `${before}1`)
+    : key;
 }
 
 /** Returns the stop's code that `text` spells. An exact match wins; a loose one must be unique. */
@@ -62,25 +73,36 @@ function createReading(tokens: Token[], stopRouteCodes: readonly string[]): Read
     text,
     box: getEnclosingBox(tokens.map((token) => token.box)),
     isJoined: tokens.some((token) => token.isJoined),
+    isClipped: tokens.some((token) => token.isClipped),
     stopCode,
     isCorrected: countLetters(rawText) !== countLetters(text),
     isFragment: false,
+    hasAffix: false,
   };
 }
 
-/** True when a stray digit or letter adjoins the reading, as when `720A` is detected in two boxes. */
-function hasAdjoiningCharacter(reading: PlacedText, scene: readonly SceneLine[]): boolean {
-  return scene.some((line) =>
-    line.tokens.some(
+/** Returns the tokens that almost touch the reading, as when `720A` is detected in two boxes. */
+function findAdjoiningTokens(reading: Reading, lines: readonly TokenizedLine[]): Token[] {
+  return lines
+    .flatMap((line) => line.tokens)
+    .filter(
       (token) =>
         token.viewIndex === reading.viewIndex &&
         token.score >= MIN_FRAGMENT_SCORE &&
-        /^(?:[A-Z]|\d+)$/.test(token.text) &&
         !isSamePosition(token.box, reading.box) &&
         isSameRow(token.box, reading.box) &&
         getHorizontalGap(token.box, reading.box) < reading.box.height * MAX_CHARACTER_GAP,
-    ),
+    );
+}
+
+function markFragment(reading: Reading, lines: readonly TokenizedLine[]): Reading {
+  const adjoining = findAdjoiningTokens(reading, lines);
+  const hasAffix = reading.hasAffix || adjoining.some((token) => isSingleLetter(token.text));
+  const hasMoreDigits = adjoining.some(
+    (token) =>
+      /^\d+$/.test(token.text) && token.box.height >= reading.box.height * MIN_DIGIT_HEIGHT_RATIO,
   );
+  return { ...reading, hasAffix, isFragment: reading.isFragment || hasAffix || hasMoreDigits };
 }
 
 /** Returns the longest reading that starts at `tokens[start]`, with the index after its last token. */
@@ -92,8 +114,13 @@ function readLongestCode(tokens: Token[], start: number, stopRouteCodes: readonl
   return { reading: null, end: start + 1 };
 }
 
-function readLine(line: SceneLine, stopRouteCodes: readonly string[]): Reading[] {
-  const isPlate = isVehicleId(line.text) && !isWord(line.text);
+/** A clipped line is excluded, because `213 SAO` may be the start of a destination sign. */
+export function isPlateLine({ text, tokens }: TokenizedLine): boolean {
+  return isVehicleId(text) && !isWord(text) && !tokens.some((token) => token.isClipped);
+}
+
+function readLine(line: TokenizedLine, stopRouteCodes: readonly string[]): Reading[] {
+  const isPlate = isPlateLine(line);
   const readings: Reading[] = [];
   let start = 0;
   while (start < line.tokens.length) {
@@ -102,25 +129,22 @@ function readLine(line: SceneLine, stopRouteCodes: readonly string[]): Reading[]
     const nextText = trimPunctuation(line.tokens[end]?.text ?? '');
     if (reading && !isLocationLabel(previousText) && !isUnit(nextText)) {
       const isPartOfPlate = isPlate && end - start < line.tokens.length;
-      const hasAffix = [previousText, nextText].some((text) => /^[A-Z]$/.test(text));
-      readings.push({ ...reading, isFragment: isPartOfPlate || hasAffix });
+      const hasAffix = [previousText, nextText].some(isSingleLetter);
+      readings.push({ ...reading, isFragment: isPartOfPlate, hasAffix });
     }
     start = end;
   }
   return readings;
 }
 
-/** Returns every one of the stop's codes in the scene, and every other token with a digit. */
+/** Returns every one of the stop's codes in `lines`, and every other token with a digit. */
 export function findReadings(
-  scene: readonly SceneLine[],
+  lines: readonly TokenizedLine[],
   stopRouteCodes: readonly string[],
 ): Reading[] {
-  return scene
+  return lines
     .flatMap((line) => readLine(line, stopRouteCodes))
-    .map((reading) => ({
-      ...reading,
-      isFragment: reading.isFragment || hasAdjoiningCharacter(reading, scene),
-    }));
+    .map((reading) => markFragment(reading, lines));
 }
 
 export function isRouteCodeReading(reading: Reading): boolean {

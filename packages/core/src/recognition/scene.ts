@@ -1,77 +1,48 @@
-import type { Box } from './box';
-import { isWord } from './text-shapes';
-import { getSpanBox, type TextLine, type View } from './view';
+import type { ImageSize } from '@buscue/types';
 
-/** Normalised, upper-case text at a position in the frame. */
-export interface PlacedText {
-  text: string;
-  score: number;
-  box: Box;
-  viewIndex: number;
+import { getRouteCodeKey } from '../route-code';
+import { findReadings, isPlateLine, type Reading } from './readings';
+import { isJoinedCodeList, isWord } from './text-shapes';
+import { tokenizeViews, type TokenizedLine } from './tokens';
+import type { View } from './view';
+
+/** The text of all views of one frame, in frame coordinates and sorted by kind. */
+export interface Scene {
+  frameSize: ImageSize;
+  /** The comparison keys of the stop's codes. Empty when no stop is known. */
+  stopKeys: string[];
+  lines: TokenizedLine[];
+  readings: Reading[];
+  /** Lines that run several of the stop's codes together. */
+  routeLists: TokenizedLine[];
+  /** Number plates and fleet numbers. */
+  plates: TokenizedLine[];
+  /** Lines with a word: destinations, but also stop names and adverts. */
+  names: TokenizedLine[];
 }
 
-export interface Token extends PlacedText {
-  /** True when no space separates it from a word, so that it may have lost a letter to the word. */
-  isJoined: boolean;
-}
+/** Scripts that the model does not know still come back as letters, with a low score. */
+export const MIN_WORD_SCORE = 0.4;
+export const MIN_NUMBER_SCORE = 0.6;
 
-export interface SceneLine extends PlacedText {
-  tokens: Token[];
-}
-
-/** Punctuation stays inside a token, so that `3.20`, `12:45` and `M15-SBS` are never split. */
-const TOKEN = /[^\s>»→|]+/gu;
-const LETTER_RUN = /(\p{L}+)/u;
-/** The capital that starts a capitalised word: the `C` of `720ACentral`. */
-const CAPITALISED_WORD_START = /(\d\p{Lu}?)(\p{Lu}\p{Ll}{3})/gu;
-/** The end of a lower-case word: the `l` of `CentralX80`. */
-const LOWER_CASE_WORD_END = /(\p{Ll}{3})(\p{Lu}?\d)/gu;
-
-/** OCR drops spaces. Letter case shows where they were, and `路` only means "route". */
-function restoreSpaces(text: string): string {
-  return text
-    .replace(CAPITALISED_WORD_START, '$1 $2')
-    .replace(LOWER_CASE_WORD_END, '$1 $2')
-    .replace(/(\d)路/gu, '$1 ');
-}
-
-/** Splits `700CABRAL` into `700` and `CABRAL`, and leaves `720A` and `BX04MZJ` whole. */
-function splitJoinedWords(text: string): string[] {
-  if (!/\d/.test(text)) return [text];
-  const parts = [''];
-  for (const run of text.split(LETTER_RUN)) {
-    if (isWord(run)) parts.push(run, '');
-    else parts[parts.length - 1] += run;
-  }
-  return parts.filter((part) => part !== '');
-}
-
-function placeLine(view: View, line: TextLine, viewIndex: number): SceneLine {
-  const text = restoreSpaces(line.text.normalize('NFKC')).toUpperCase().trim();
-  const placeText = (part: string, offset: number): PlacedText => ({
-    text: part,
-    score: line.score,
-    box: getSpanBox(view, line, offset / text.length, (offset + part.length) / text.length),
-    viewIndex,
-  });
-
-  const tokens: Token[] = [];
-  for (const match of text.matchAll(TOKEN)) {
-    const parts = splitJoinedWords(match[0]);
-    let offset = match.index;
-    for (const part of parts) {
-      tokens.push({ ...placeText(part, offset), isJoined: parts.length > 1 });
-      offset += part.length;
-    }
-  }
-  return { ...placeText(text, 0), tokens };
-}
-
-/** Returns the lines of all views in frame coordinates. Text seen in two views appears twice. */
-export function buildScene(views: readonly View[]): SceneLine[] {
-  return views.flatMap((view, viewIndex) =>
-    view.lines
-      .filter((line) => line.text.trim() !== '')
-      .map((line) => placeLine(view, line, viewIndex)),
+export function buildScene(views: readonly View[], stopRouteCodes: readonly string[]): Scene {
+  const stopKeys = stopRouteCodes.map(getRouteCodeKey).filter((key) => key !== '');
+  const lines = tokenizeViews(views);
+  const routeLists = lines.filter((line) => isJoinedCodeList(line.text, stopKeys));
+  const plates = lines.filter(
+    (line) =>
+      line.score >= MIN_NUMBER_SCORE &&
+      isPlateLine(line) &&
+      !stopKeys.includes(getRouteCodeKey(line.text)) &&
+      !routeLists.includes(line),
   );
+  return {
+    frameSize: views[0]?.outputSize ?? { width: 0, height: 0 },
+    stopKeys,
+    lines,
+    readings: findReadings(lines, stopRouteCodes),
+    routeLists,
+    plates,
+    names: lines.filter((line) => line.score >= MIN_WORD_SCORE && isWord(line.text)),
+  };
 }

@@ -1,8 +1,7 @@
 import { isSamePosition } from './box';
-import { classifyPlacement, type Placement, type Surroundings } from './placement';
-import { findReadings, isRouteCodeReading, type Reading } from './readings';
-import { buildScene } from './scene';
-import type { View } from './view';
+import { classifyPlacement, type Placement } from './placement';
+import { isRouteCodeReading, type Reading } from './readings';
+import type { Scene } from './scene';
 
 /** One code at one position, with what every view read there. */
 export interface Sighting {
@@ -10,21 +9,13 @@ export interface Sighting {
   reading: Reading;
   agreeing: Reading[];
   /** Other text that was read at the same position. */
-  conflicting: Reading[];
+  differing: Reading[];
   placement: Placement;
 }
 
-export function describeSurroundings(
-  views: readonly View[],
-  stopRouteCodes: readonly string[],
-): Surroundings {
-  const scene = buildScene(views);
-  return { scene, readings: findReadings(scene, stopRouteCodes), stopRouteCodes };
-}
-
 /** Groups the readings that could be route codes by text and position, most legible first. */
-export function findSightings(surroundings: Surroundings): Sighting[] {
-  const readings = [...surroundings.readings].sort((first, second) => second.score - first.score);
+export function findSightings(scene: Scene): Sighting[] {
+  const readings = [...scene.readings].sort((first, second) => second.score - first.score);
   const sightings: Sighting[] = [];
   for (const reading of readings.filter(isRouteCodeReading)) {
     if (sightings.some((sighting) => sighting.agreeing.includes(reading))) continue;
@@ -32,8 +23,8 @@ export function findSightings(surroundings: Surroundings): Sighting[] {
     sightings.push({
       reading,
       agreeing: colocated.filter((other) => other.text === reading.text),
-      conflicting: colocated.filter((other) => other.text !== reading.text),
-      placement: classifyPlacement(reading, surroundings),
+      differing: colocated.filter((other) => other.text !== reading.text),
+      placement: classifyPlacement(reading, scene),
     });
   }
   return sightings;

@@ -51,3 +51,24 @@ export function isUnit(text: string): boolean {
 export function isLocationLabel(text: string): boolean {
   return /^(?:STOP|STAND|BAY|PLATFORM|GATE|TERMINAL|PIER|ZONE|EXIT|SECTOR)$/.test(text);
 }
+
+/** Shorter text is too often several short codes by chance. */
+const MIN_JOINED_LIST_LENGTH = 4;
+
+/** True for a line made of several of `keys`, with or without separators: `105106147`. */
+export function isJoinedCodeList(lineText: string, keys: readonly string[]): boolean {
+  const text = lineText.replace(/[\s,/·]/g, '');
+  const codeEnds = new Set([0]);
+  for (const offset of codeEnds) {
+    for (const key of keys) if (text.startsWith(key, offset)) codeEnds.add(offset + key.length);
+  }
+  return text.length >= MIN_JOINED_LIST_LENGTH && codeEnds.has(text.length) && !keys.includes(text);
+}
+
+export function isFleetNumber(lineText: string): boolean {
+  return /^\d{4,6}$/.test(lineText);
+}
+
+export function isSpeedLimit(text: string): boolean {
+  return /^(?:[1-9][05]|1[0-3]0)$/.test(text);
+}
