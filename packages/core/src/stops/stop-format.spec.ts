@@ -4,6 +4,7 @@ import {
   formatDistance,
   formatSpokenDistance,
   formatSpokenStop,
+  formatSpokenStopWithDistance,
 } from './stop-format';
 
 describe('formatDirection', () => {
@@ -41,5 +42,14 @@ describe.each([
 
   it(`is spoken as ${spoken}`, () => {
     expect(formatSpokenDistance(distanceM)).toBe(spoken);
+  });
+});
+
+describe('formatSpokenStopWithDistance', () => {
+  it.each([
+    [24, 'Market Street and 5th Avenue, northbound, 24 metres'],
+    [null, 'Market Street and 5th Avenue, northbound'],
+  ])('speaks a stop at distance %s', (distanceM, expected) => {
+    expect(formatSpokenStopWithDistance(buildStop({ distanceM }))).toBe(expected);
   });
 });

@@ -39,7 +39,7 @@ function describeSubject(reason: UpdateReason, watch: Watch, arrival: Arrival): 
   if (reason === 'opened') return describeWatchedBus(watch, arrival);
   if (reason === 'departed') return 'Next one';
   if (reason === 'delayed' || reason === 'tracking-lost') return 'Now';
-  return `Bus ${formatSpokenRouteCode(watch.routeCode)}`;
+  return `${reason === 'reminder' ? 'Delayed bus' : 'Bus'} ${formatSpokenRouteCode(watch.routeCode)}`;
 }
 
 function buildUpdateAnnouncement(
