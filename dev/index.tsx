@@ -15,7 +15,8 @@ const urlParameters = new URLSearchParams(Platform.OS === 'web' ? window.locatio
 async function createServices(): Promise<AppServices> {
   if (Platform.OS !== 'web') await prepareDevice();
   const name = urlParameters.get('scenario') ?? process.env.EXPO_PUBLIC_SCENARIO;
-  if (!name) return createDemoServices(process.env.EXPO_PUBLIC_DEMO_OCR_URL ?? '');
+  const ocrUrl = urlParameters.get('ocrUrl') ?? process.env.EXPO_PUBLIC_DEMO_OCR_URL;
+  if (!name) return createDemoServices(ocrUrl ?? '');
   const scenario = SCENARIOS[name];
   if (!scenario) throw new Error(`Unknown scenario "${name}"`);
   return createScenarioServices(scenario);

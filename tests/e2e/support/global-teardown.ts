@@ -1,0 +1,3 @@
+export default async function stopSharedPreview(): Promise<void> {
+  await globalThis.previewServer?.close();
+}
