@@ -3,14 +3,14 @@ import type {
   CameraPreviewProps,
   CameraService,
 } from '@buscue/rider-app/src/device/device.types';
-import { useEffect, useEffectEvent } from 'react';
-
-import { StreetScene } from './StreetScene';
+import { useEffect, useEffectEvent, type ComponentType } from 'react';
 
 export interface FakeCamera extends CameraService {
   behaviour: 'working' | 'never-ready' | 'mount-failure' | 'capture-failure';
   frame: CameraFrame;
   isRunning: boolean;
+  /** What the preview draws. It is handed in, so that this module loads in plain Node. */
+  Scene: ComponentType | null;
 }
 
 export function createFakeCamera(): FakeCamera {
@@ -31,13 +31,14 @@ export function createFakeCamera(): FakeCamera {
   function Preview(props: CameraPreviewProps) {
     const handleMount = useEffectEvent(() => startCamera(props));
     useEffect(() => handleMount(), []);
-    return <StreetScene />;
+    return camera.Scene && <camera.Scene />;
   }
 
   const camera: FakeCamera = {
     behaviour: 'working',
     frame: { jpegBase64: '', exposureValue: 12 },
     isRunning: false,
+    Scene: null,
     Preview,
   };
   return camera;

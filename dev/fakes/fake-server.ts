@@ -5,6 +5,8 @@ export interface FakeServerBehaviour {
   delayMs: number;
   /** Makes every request fail with this cause. */
   failure: ServiceErrorKind | null;
+  /** The `Retry-After` delay that a failure carries. */
+  retryAfterMs?: number;
 }
 
 /** Answers one request as `behaviour` says, with the errors that a production adapter gives. */
@@ -14,9 +16,11 @@ export async function simulateRequest<Result>(
   getResult: () => Result,
 ): Promise<Result> {
   if (!isConnected) throw new ServiceError('unreachable', 'The fake network is disconnected');
-  const { delayMs, failure } = behaviour;
+  const { delayMs, failure, retryAfterMs } = behaviour;
   if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
-  if (failure) throw new ServiceError(failure, `The fake server failed with kind ${failure}`);
+  if (failure) {
+    throw new ServiceError(failure, `The fake server failed with kind ${failure}`, retryAfterMs);
+  }
   return getResult();
 }
 

@@ -9,6 +9,8 @@ import type {
 export interface FakeStorage extends KeyValueStorage {
   items: Map<string, string>;
   isUnreadable: boolean;
+  /** Keys whose reads fail while the others succeed. */
+  unreadableKeys: Set<string>;
   isFull: boolean;
 }
 
@@ -16,9 +18,12 @@ export function createFakeStorage(): FakeStorage {
   const storage: FakeStorage = {
     items: new Map(),
     isUnreadable: false,
+    unreadableKeys: new Set(),
     isFull: false,
     async getItem(key) {
-      if (storage.isUnreadable) throw new Error(`The fake storage cannot read ${key}`);
+      if (storage.isUnreadable || storage.unreadableKeys.has(key)) {
+        throw new Error(`The fake storage cannot read ${key}`);
+      }
       return storage.items.get(key) ?? null;
     },
     async setItem(key, value) {
