@@ -30,7 +30,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: [
         '<rootDir>/packages/{core,api-client}/**/*.spec.ts',
-        '<rootDir>/{dev,scripts,tests/simulation}/**/*.spec.ts',
+        '<rootDir>/{dev,scripts,tests/integration,tests/simulation}/**/*.spec.ts',
       ],
       transformIgnorePatterns: ['/node_modules/(?!(expo|uuid)/)'],
     },
