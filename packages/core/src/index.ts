@@ -1,6 +1,7 @@
 export * from './announcements';
 export * from './arrivals';
 export * from './camera';
+export * from './collections';
 export * from './guidance';
 export * from './recognition';
 export * from './route-code';

@@ -1,8 +1,8 @@
+import { MINUTE_MS } from '@buscue/core';
 import type { Freshness } from '@buscue/types';
 
 import { MAX_TIMESTAMP_MS, MIN_TIMESTAMP_MS, type ArrivalRow } from './onebusaway.schema';
 
-export const MINUTE_MS = 60_000;
 export const DEPARTURE_GRACE_MS = MINUTE_MS;
 
 /** A prediction further than this from the timetable is left over from another trip or day. */

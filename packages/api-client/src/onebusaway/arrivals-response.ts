@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@buscue/core';
 import { ServiceError, type Arrival, type StopArrivals } from '@buscue/types';
 
 import { validateResponse } from '../http';
@@ -9,7 +10,6 @@ import {
   getStopsAway,
   hasDeparted,
   isBoardable,
-  MINUTE_MS,
   type RowTiming,
 } from './arrival-row';
 import {

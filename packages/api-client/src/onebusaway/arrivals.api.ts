@@ -1,6 +1,6 @@
+import { MINUTE_MS } from '@buscue/core';
 import { ServiceError, type StopArrivals } from '@buscue/types';
 
-import { MINUTE_MS } from './arrival-row';
 import { parseArrivalsResponse } from './arrivals-response';
 import { ignoreServiceError, type FeedRequest, type RequestFeed } from './feed-request';
 import { confirmsNoService } from './schedule-response';

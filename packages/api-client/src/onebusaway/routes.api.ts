@@ -1,3 +1,4 @@
+import { getDestinationKey, groupBy } from '@buscue/core';
 import { ServiceError, type Arrival, type Route } from '@buscue/types';
 
 import { parseArrivalsResponse } from './arrivals-response';
@@ -19,20 +20,10 @@ interface RouteDraft {
 function deduplicateDestinations(destinations: readonly string[]): string[] {
   const destinationsByKey = new Map<string, string>();
   for (const destination of destinations) {
-    const key = destination.normalize('NFKC').replace(/\s/g, '').toUpperCase();
+    const key = getDestinationKey(destination);
     if (key && !destinationsByKey.has(key)) destinationsByKey.set(key, destination);
   }
   return [...destinationsByKey.values()];
-}
-
-function groupByRouteId<Row extends { routeId: string }>(rows: readonly Row[]): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row.routeId) ?? [];
-    group.push(row);
-    groups.set(row.routeId, group);
-  }
-  return groups;
 }
 
 async function fetchOptionalArrivals(requestFeed: RequestFeed, stopId: string): Promise<Arrival[]> {
@@ -47,7 +38,7 @@ function createDrafts(
   findReference: (routeId: string) => FeedRoute | undefined,
   schedule: StopSchedule | null,
 ): RouteDraft[] {
-  const schedulesByRoute = groupByRouteId(schedule?.routeSchedules ?? []);
+  const schedulesByRoute = groupBy(schedule?.routeSchedules ?? [], (row) => row.routeId);
   return [...new Set(routeIds)]
     .filter((id) => isBusRoute(findReference(id)))
     .map((id) => {
@@ -90,8 +81,9 @@ export async function fetchRoutesAtStop(
   const findReference = (id: string) => stop?.routesById.get(id) ?? schedule?.routesById.get(id);
   const drafts = createDrafts(routeIds, findReference, schedule);
   const isComplete = drafts.every((draft) => draft.code && draft.destinations.length > 0);
-  const arrivalsByRoute = groupByRouteId(
+  const arrivalsByRoute = groupBy(
     isComplete ? [] : await fetchOptionalArrivals(requestFeed, stopId),
+    (arrival) => arrival.routeId,
   );
 
   const routes = drafts.flatMap((draft) =>

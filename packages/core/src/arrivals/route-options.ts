@@ -1,5 +1,7 @@
 import type { Arrival, Route, ServiceAlert } from '@buscue/types';
 
+import { groupBy } from '../collections';
+
 /** Selects the trips of one route towards one destination. */
 export interface TripFilter {
   routeId: string;
@@ -12,8 +14,9 @@ export interface RouteOption extends Route {
   nextArrival: Arrival | null;
 }
 
-function getDestinationKey(destination: string): string {
-  return destination.toUpperCase().replace(/\s/gu, '');
+/** Destinations that differ only in case or spacing have the same key. */
+export function getDestinationKey(destination: string): string {
+  return destination.normalize('NFKC').toUpperCase().replace(/\s/gu, '');
 }
 
 /**
@@ -26,16 +29,6 @@ export function filterTrips(arrivals: readonly Arrival[], filter: TripFilter): A
     ({ routeId, destination }) =>
       routeId === filter.routeId && !excludedKeys.includes(getDestinationKey(destination)),
   );
-}
-
-function groupBy<Item>(items: readonly Item[], getKey: (item: Item) => string) {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const group = groups.get(getKey(item));
-    if (group) group.push(item);
-    else groups.set(getKey(item), [item]);
-  }
-  return groups;
 }
 
 /** Returns the routes that appear only in `arrivals`, one for each destination. */

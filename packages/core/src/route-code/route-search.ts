@@ -7,6 +7,7 @@ import {
   MAX_INPUT_LENGTH,
   TOO_LONG_MESSAGE,
 } from './route-code-input';
+import { groupBy } from '../collections';
 import { sortRoutes } from './route-order';
 
 const MAX_EDIT_DISTANCE = 2;
@@ -20,18 +21,6 @@ export type RouteSearchResult<Item extends Route = Route> =
   | { kind: 'no-match'; code: string; alternatives: Item[] };
 
 type RoutesByKey<Item> = ReadonlyMap<string, Item[]>;
-
-/** The map's iteration order is the order of `routes`. */
-function groupRoutesByKey<Item extends Route>(routes: readonly Item[]): RoutesByKey<Item> {
-  const routesByKey = new Map<string, Item[]>();
-  for (const route of routes) {
-    const key = getSearchKey(route.code);
-    const group = routesByKey.get(key);
-    if (group === undefined) routesByKey.set(key, [route]);
-    else group.push(route);
-  }
-  return routesByKey;
-}
 
 function findMatches<Item extends Route>(inputKey: string, routesByKey: RoutesByKey<Item>): Item[] {
   const prefixMatches = Array.from(routesByKey)
@@ -77,7 +66,7 @@ export function searchRoutes<Item extends Route>(
   const sortedRoutes = sortRoutes(routes);
   if (inputKey === '') return { kind: 'all', routes: sortedRoutes };
 
-  const routesByKey = groupRoutesByKey(sortedRoutes);
+  const routesByKey = groupBy(sortedRoutes, (route) => getSearchKey(route.code));
   const matches = findMatches(inputKey, routesByKey);
   if (matches.length > 0) return { kind: 'matches', routes: matches };
 
