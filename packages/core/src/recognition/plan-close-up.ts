@@ -1,4 +1,4 @@
-import { expandBox } from './box';
+import { containsCentre, expandBox } from './box';
 import { createCrop, DEFAULT_STRETCH, isCoveredBy, type Target } from './crop';
 import { classifyPlacement } from './placement';
 import { isRouteCodeReading, type Reading } from './readings';
@@ -57,7 +57,10 @@ function isPartialNumber(reading: Reading, scene: Scene): boolean {
   if (reading.score < MIN_NUMBER_SCORE || isPartOfWord) return false;
 
   const hasStopKey = containsStopKey(reading.text, scene.stopKeys);
-  if (!hasStopKey && !isRouteCodeReading(reading)) return false;
+  const isPartOfPlate = scene.plates.some(
+    (plate) => plate.viewIndex === reading.viewIndex && containsCentre(plate.box, reading.box),
+  );
+  if (!hasStopKey && (isPartOfPlate || !isRouteCodeReading(reading))) return false;
   const placement = classifyPlacement(reading, scene);
   if (placement === 'unknown') return hasStopKey || reading.isClipped;
   return placement === 'bus' || placement === 'distant';

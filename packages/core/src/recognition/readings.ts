@@ -130,7 +130,10 @@ function readLine(line: TokenizedLine, stopRouteCodes: readonly string[]): Readi
     if (reading && !isLocationLabel(previousText) && !isUnit(nextText)) {
       const isPartOfPlate = isPlate && end - start < line.tokens.length;
       const hasAffix = [previousText, nextText].some(isSingleLetter);
-      readings.push({ ...reading, isFragment: isPartOfPlate, hasAffix });
+      // `마포12` is a word and a number that are joined to each other, but to nothing else.
+      const isJoined =
+        reading.isJoined && [start - 1, end].some((index) => line.tokens[index]?.isJoined);
+      readings.push({ ...reading, isJoined, isFragment: isPartOfPlate, hasAffix });
     }
     start = end;
   }

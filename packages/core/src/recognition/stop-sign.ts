@@ -30,14 +30,16 @@ export function isOtherRouteNumber(reading: Reading, other: Reading): boolean {
 }
 
 /** A bus shows one number. Several of one size, close together, are a list. */
-function isInRouteList(reading: Reading, { readings, routeLists }: Scene): boolean {
+function isInRouteList(reading: Reading, { readings, routeLists, stopKeys }: Scene): boolean {
   const isEntry = (other: Box, isListed: boolean) =>
     hasHeightRatio(reading.box, other, LIST_ENTRY_HEIGHT) &&
     isNear(reading.box, other, isListed ? LIST_ENTRY_GAP : UNLISTED_ENTRY_GAP);
   return (
     routeLists.some((line) => isEntry(line.box, true)) ||
     readings.some(
-      (other) => isOtherRouteNumber(reading, other) && isEntry(other.box, other.stopCode !== null),
+      (other) =>
+        isOtherRouteNumber(reading, other) &&
+        isEntry(other.box, other.stopCode !== null || stopKeys.length === 0),
     )
   );
 }

@@ -99,8 +99,9 @@ function isClearlyRead({ reading, placement }: Sighting, evidence: Evidence): bo
 function isDismissed({ reading }: Sighting, evidence: Evidence): boolean {
   const { score, viewCount, isDelimited, rivals } = evidence;
   const isOutvoted =
-    rivals.length >= viewCount &&
-    rivals.some((rival) => rival.score > score || rival.text.includes(reading.text));
+    rivals.length - viewCount >= MIN_VOTE_LEAD ||
+    (rivals.length >= viewCount &&
+      rivals.some((rival) => rival.score > score || rival.text.includes(reading.text)));
   const isListed = reading.stopCode !== null;
   // Any word next to a digit yields such a reading.
   const isPartOfWord = !isDelimited && (!isListed || reading.text.length === 1);
