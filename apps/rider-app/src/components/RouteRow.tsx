@@ -5,7 +5,7 @@ import {
   type DualText,
   type RouteOption,
 } from '@buscue/core';
-import { ListRow, RouteCodeBadge } from '@buscue/ui';
+import { ListRow, RouteCodeBadge, useTheme } from '@buscue/ui';
 import type { ReactNode } from 'react';
 
 import type { StopFeed } from '../hooks/useStopFeed';
@@ -25,6 +25,7 @@ function describeTime({ nextArrival }: RouteOption, { isCurrent, nowMs }: StopFe
 
 /** A route with its next bus. */
 export function RouteRow({ option, feed, accessory, onPress }: RouteRowProps) {
+  const { isStacked } = useTheme();
   const { code, nextArrival } = option;
   const destination = nextArrival?.destination || option.destination;
   const time = describeTime(option, feed);
@@ -39,7 +40,7 @@ export function RouteRow({ option, feed, accessory, onPress }: RouteRowProps) {
       label={labelParts.filter(Boolean).join(', ')}
       leading={<RouteCodeBadge code={code} />}
       title={time.display}
-      subtitle={[destination, freshness].filter(Boolean).join('\u00a0· ')}
+      subtitle={[destination, freshness].filter(Boolean).join(isStacked ? '\n' : '\u00a0· ')}
       accessory={accessory}
       onPress={onPress}
     />

@@ -1,8 +1,10 @@
-import { formatDirection, formatDistance } from '@buscue/core';
+import { formatDistance } from '@buscue/core';
 import type { Stop } from '@buscue/types';
-import { SPACE, StatusPill } from '@buscue/ui';
+import { SPACE, StatusPill, useTheme } from '@buscue/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { formatWrappableDirection } from './direction-text';
 
 interface StopPillsProps {
   stop: Stop;
@@ -12,7 +14,7 @@ interface StopPillsProps {
 
 /** A stop's direction and distance, where they are known. */
 export function StopPills({ stop, children }: StopPillsProps) {
-  const direction = formatDirection(stop.direction);
+  const direction = formatWrappableDirection(stop.direction, useTheme().isStacked);
   return (
     <View style={styles.pills}>
       {direction && <StatusPill icon="compass" text={direction} />}

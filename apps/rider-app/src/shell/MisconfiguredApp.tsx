@@ -18,7 +18,13 @@ export function MisconfiguredApp({ problems }: MisconfiguredAppProps) {
           description="This copy cannot reach a bus service. Pass the details below to whoever gave you the app."
         />
         {problems.map(({ setting, message }) => (
-          <NoticeBanner key={setting} tone="failure" icon="alert" text={setting} detail={message} />
+          <NoticeBanner
+            key={setting}
+            tone="failure"
+            icon="alert"
+            text={setting}
+            detail={message.replace(setting, 'It')}
+          />
         ))}
       </ScreenLayout>
     </AppShell>

@@ -1,4 +1,5 @@
 import { IconButton } from '@buscue/ui';
+import { Keyboard } from 'react-native';
 
 import type { VoiceInput } from './useVoiceInput';
 
@@ -15,7 +16,10 @@ export function MicrophoneButton({ label, voice }: MicrophoneButtonProps) {
       icon={voice.status === 'listening' ? 'stop' : 'microphone'}
       label={label}
       isFilled
-      onPress={voice.toggleListening}
+      onPress={() => {
+        Keyboard.dismiss();
+        voice.toggleListening();
+      }}
     />
   );
 }

@@ -14,9 +14,9 @@ export interface ChoiceChipProps {
   onToggle(): void;
 }
 
-/** A checkbox in the shape of a button. Two share a line. */
+/** A checkbox in the shape of a button. Two share a line, unless the text is large. */
 export function ChoiceChip({ label, text, isChecked, onToggle }: ChoiceChipProps) {
-  const { palette } = useTheme();
+  const { palette, isStacked } = useTheme();
   const { background, foreground } = palette.tones[isChecked ? 'action' : 'tint'];
   return (
     <TouchTarget
@@ -25,7 +25,7 @@ export function ChoiceChip({ label, text, isChecked, onToggle }: ChoiceChipProps
       isChecked={isChecked}
       isRepeatable
       onPress={onToggle}
-      style={[styles.chip, { backgroundColor: background }]}
+      style={[styles.chip, isStacked && styles.fullWidth, { backgroundColor: background }]}
     >
       <DecorativeIcon
         name={isChecked ? 'check-circle' : 'checkbox-blank-circle-outline'}
@@ -44,9 +44,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexGrow: 1,
     gap: SPACE.sm,
-    minWidth: '45%',
+    flexBasis: '45%',
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.button,
   },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -24,7 +24,7 @@ export function ConfirmationDialog(props: ConfirmationDialogProps) {
     <Modal transparent animationType={reduceMotion ? 'none' : 'fade'} onRequestClose={onCancel}>
       <SafeAreaView style={[styles.backdrop, { backgroundColor: palette.backdrop }]}>
         <ScrollView contentContainerStyle={styles.content}>
-          <ContentCard aria-modal onAccessibilityEscape={onCancel}>
+          <ContentCard accessibilityViewIsModal onAccessibilityEscape={onCancel}>
             <View style={styles.text}>
               <ScaledText variant="subtitle" role="heading">
                 {title}

@@ -9,13 +9,15 @@ export interface FigureWithUnitProps {
   unit?: string;
 }
 
-/** A very large number between smaller words, on one baseline. */
+/** A very large number between smaller words, on one baseline. The unit wraps with it. */
 export function FigureWithUnit({ prefix, figure, unit }: FigureWithUnitProps) {
   return (
     <View style={styles.row}>
       {prefix ? <ScaledText variant="title">{prefix}</ScaledText> : null}
-      <ScaledText variant="figure">{figure}</ScaledText>
-      {unit ? <ScaledText variant="title">{unit}</ScaledText> : null}
+      <View style={styles.row}>
+        <ScaledText variant="figure">{figure}</ScaledText>
+        {unit ? <ScaledText variant="title">{unit}</ScaledText> : null}
+      </View>
     </View>
   );
 }

@@ -11,17 +11,23 @@ export interface HeroMessageProps extends StateContent {
   titleRef?: Ref<Text>;
 }
 
-/** A large picture, a heading and one paragraph, centred in the free space of a screen. */
+/** A picture, a heading and a paragraph. Large text keeps a left edge that the eye can return to. */
 export function HeroMessage({ icon, title, description, tone, titleRef }: HeroMessageProps) {
   const { isStacked } = useTheme();
   const { height } = useWindowDimensions();
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, !isStacked && styles.centered]}>
       <IconDisc icon={icon} tone={tone} size={isStacked ? 96 : Math.round(height * 0.22)} />
-      <ScaledText ref={titleRef} variant="title" role="heading" isCentered style={styles.title}>
+      <ScaledText
+        ref={titleRef}
+        variant="title"
+        role="heading"
+        isCentered={!isStacked}
+        style={styles.title}
+      >
         {title}
       </ScaledText>
-      <ScaledText variant="lead" isCentered>
+      <ScaledText variant="lead" isCentered={!isStacked}>
         {description}
       </ScaledText>
     </View>
@@ -29,6 +35,7 @@ export function HeroMessage({ icon, title, description, tone, titleRef }: HeroMe
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.md },
+  hero: { flexGrow: 1, justifyContent: 'center', gap: SPACE.md },
+  centered: { alignItems: 'center' },
   title: { marginTop: SPACE.md },
 });

@@ -11,12 +11,15 @@ export interface IconDiscProps {
   size: number;
   /** Default `'tint'`. */
   tone?: ToneName;
+  /** The icon's size as a fraction of `size`. Default 0.56. */
+  iconScale?: number;
   /** Turns the icon clockwise. Default 0. */
   rotationDeg?: number;
 }
 
 /** An icon on a disc, as the picture of a screen or a state. */
-export function IconDisc({ icon, size, tone = 'tint', rotationDeg = 0 }: IconDiscProps) {
+export function IconDisc(props: IconDiscProps) {
+  const { icon, size, tone = 'tint', iconScale = 0.56, rotationDeg = 0 } = props;
   const { palette } = useTheme();
   const { background, foreground } = palette.tones[tone];
   return (
@@ -32,7 +35,7 @@ export function IconDisc({ icon, size, tone = 'tint', rotationDeg = 0 }: IconDis
       ]}
     >
       <View style={{ transform: [{ rotate: `${rotationDeg}deg` }] }}>
-        <DecorativeIcon name={icon} color={foreground} size={Math.round(size * 0.56)} />
+        <DecorativeIcon name={icon} color={foreground} size={Math.round(size * iconScale)} />
       </View>
     </View>
   );

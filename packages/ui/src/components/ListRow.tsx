@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../theme/metrics';
+import { MIN_TARGET_SIZE, SPACE } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { DecorativeIcon } from './DecorativeIcon';
 import { ScaledText } from './ScaledText';
@@ -36,10 +36,20 @@ export function ListRow({
       <TouchTarget
         label={label}
         onPress={onPress}
-        style={[styles.target, !isStacked && styles.fill]}
+        style={[
+          styles.target,
+          !isStacked && styles.fill,
+          !isStacked && Boolean(accessory) && styles.beforeAccessory,
+        ]}
       >
         <View style={styles.content}>
-          {leading}
+          {leading && (
+            <View
+              style={[styles.leading, isStacked && Boolean(accessory) && styles.besideAccessory]}
+            >
+              {leading}
+            </View>
+          )}
           <View style={[styles.text, isStacked && styles.fullWidth]}>
             <ScaledText variant="heading">{title}</ScaledText>
             {subtitle ? <ScaledText variant="supporting">{subtitle}</ScaledText> : null}
@@ -78,6 +88,9 @@ const styles = StyleSheet.create({
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
   fullWidth: { flexBasis: '100%' },
+  beforeAccessory: { paddingRight: SPACE.xs },
   accessory: { paddingRight: SPACE.md },
-  stackedAccessory: { alignSelf: 'flex-end', paddingRight: SPACE.md, paddingBottom: SPACE.md },
+  stackedAccessory: { position: 'absolute', top: SPACE.lg, right: SPACE.md },
+  leading: { maxWidth: '100%' },
+  besideAccessory: { paddingRight: MIN_TARGET_SIZE + SPACE.xs },
 });

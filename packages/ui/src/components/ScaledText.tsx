@@ -1,8 +1,8 @@
-import type { ComponentPropsWithRef } from 'react';
+import { Children, type ComponentPropsWithRef } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { useTheme } from '../theme/ThemeProvider';
-import { FONT_FAMILIES, scaleFontSize, TEXT_VARIANTS, type TextVariant } from '../theme/typography';
+import { fitFontSize, FONT_FAMILIES, TEXT_VARIANTS, type TextVariant } from '../theme/typography';
 
 export interface ScaledTextProps extends ComponentPropsWithRef<typeof Text> {
   /** Default `'body'`. */
@@ -20,9 +20,12 @@ export function ScaledText({
   style,
   ...rest
 }: ScaledTextProps) {
-  const { palette, textScale } = useTheme();
+  const { palette, textScale, screenWidth } = useTheme();
   const { size, family } = TEXT_VARIANTS[variant];
-  const fontSize = scaleFontSize(size, textScale);
+  const text = Children.toArray(rest.children)
+    .filter((child) => typeof child === 'string')
+    .join('');
+  const fontSize = fitFontSize(text, size, textScale, screenWidth);
   return (
     <Text
       {...rest}

@@ -35,6 +35,8 @@ export function ScreenLayout(props: ScreenLayoutProps) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // A flattened view is not its children's parent, so the escape gesture would never reach it.
+      collapsable={false}
       onAccessibilityEscape={onEscape}
       style={[styles.fill, { backgroundColor: palette.canvas }]}
     >
@@ -46,6 +48,7 @@ export function ScreenLayout(props: ScreenLayoutProps) {
       <SafeAreaView style={styles.fill}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
           contentContainerStyle={styles.scrollContent}
         >
           <View style={styles.content}>{children}</View>

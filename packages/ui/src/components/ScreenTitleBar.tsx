@@ -15,16 +15,17 @@ export interface ScreenTitleBarProps {
   action?: ReactNode;
 }
 
+/** With large text the title has the size of body text, so that it fits between two buttons. */
 export function ScreenTitleBar({ title, titleRef, onBack, action }: ScreenTitleBarProps) {
   const { isStacked } = useTheme();
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isStacked && styles.stackedBar]}>
       {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
       <ScaledText
         ref={titleRef}
-        variant="title"
+        variant={isStacked ? 'bodyBold' : 'title'}
         role="heading"
-        style={isStacked ? styles.stackedTitle : styles.title}
+        style={styles.title}
       >
         {title}
       </ScaledText>
@@ -36,11 +37,10 @@ export function ScreenTitleBar({ title, titleRef, onBack, action }: ScreenTitleB
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACE.md,
     minHeight: MIN_TARGET_SIZE,
   },
+  stackedBar: { gap: SPACE.xs + 2 },
   title: { flex: 1 },
-  stackedTitle: { flexGrow: 1 },
 });

@@ -1,35 +1,16 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { RADIUS, SPACE } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
-import { TouchTarget } from './TouchTarget';
-
-export interface SignCardProps {
-  /** The whole card as one sentence, for screen readers. */
-  label: string;
-  hint?: string;
-  /** Makes the whole card a button. */
-  onPress?(): void;
-  children: ReactNode;
-}
 
 /** The main card: a near-black panel, like the destination sign of a bus. */
-export function SignCard({ label, hint, onPress, children }: SignCardProps) {
+export function SignCard({ style, ...rest }: ViewProps) {
   const { palette } = useTheme();
-  const style = [
-    styles.card,
-    { backgroundColor: palette.tones.sign.background, borderColor: palette.signBorder },
-  ];
-  return onPress ? (
-    <TouchTarget label={label} hint={hint} onPress={onPress} style={style}>
-      {children}
-    </TouchTarget>
-  ) : (
-    <View accessible aria-label={label} style={style}>
-      {children}
-    </View>
-  );
+  const colors = {
+    backgroundColor: palette.tones.sign.background,
+    borderColor: palette.signBorder,
+  };
+  return <View {...rest} style={[styles.card, colors, style]} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ToneName } from '../theme/colors';
 import { SPACE } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
 import { ContentCard } from './ContentCard';
 import type { IconName } from './DecorativeIcon';
 import { IconDisc } from './IconDisc';
@@ -25,14 +26,19 @@ export interface StateMessageProps extends StateContent {
 
 /** An empty, denied or failed state, in place of the content. */
 export function StateMessage({ icon, title, description, tone, children }: StateMessageProps) {
+  const isCentered = !useTheme().isStacked;
   return (
     <ContentCard>
-      <View accessible aria-label={joinSentences(title, description)} style={styles.message}>
+      <View
+        accessible
+        aria-label={joinSentences(title, description)}
+        style={[styles.message, isCentered && styles.centered]}
+      >
         <IconDisc icon={icon} tone={tone} size={64} />
-        <ScaledText variant="subtitle" isCentered>
+        <ScaledText variant="subtitle" isCentered={isCentered}>
           {title}
         </ScaledText>
-        <ScaledText isCentered>{description}</ScaledText>
+        <ScaledText isCentered={isCentered}>{description}</ScaledText>
       </View>
       {children}
     </ContentCard>
@@ -40,5 +46,6 @@ export function StateMessage({ icon, title, description, tone, children }: State
 }
 
 const styles = StyleSheet.create({
-  message: { alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.xs },
+  message: { gap: SPACE.sm, paddingVertical: SPACE.xs },
+  centered: { alignItems: 'center' },
 });

@@ -7,8 +7,8 @@ import { useTheme } from '../theme/ThemeProvider';
 export interface TouchTargetProps {
   /** What a screen reader says, in whole words. */
   label: string;
-  /** What activating it does, when the label does not say. */
-  hint?: string;
+  /** Further facts, read after the label. Unlike a hint, a rider cannot have turned it off. */
+  detail?: string;
   /** Default `'button'`. */
   role?: 'button' | 'switch' | 'checkbox';
   /** The state of a switch or checkbox. */
@@ -24,7 +24,7 @@ export interface TouchTargetProps {
 /** The base of every control: one labelled element of at least 56 pt that shows when pressed. */
 export function TouchTarget({
   label,
-  hint,
+  detail,
   role = 'button',
   isChecked,
   isDisabled = false,
@@ -39,7 +39,7 @@ export function TouchTarget({
       role={role}
       aria-label={label}
       aria-checked={isChecked}
-      accessibilityHint={hint}
+      aria-valuetext={detail || undefined}
       disabled={isDisabled}
       onPress={() => {
         if (isRepeatable || acceptPress()) onPress();

@@ -13,6 +13,7 @@ export interface Theme {
   palette: Palette;
   isDark: boolean;
   textScale: number;
+  screenWidth: number;
   /** True when text is so large for the screen that the parts of a row must stack. */
   isStacked: boolean;
   reduceMotion: boolean;
@@ -37,8 +38,8 @@ export function ThemeProvider({ textScale: appTextScale = 1, children }: ThemePr
 
   const theme = useMemo(() => {
     const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
-    return { palette, isDark, textScale, isStacked, reduceMotion, acceptPress };
-  }, [isDark, textScale, isStacked, reduceMotion, acceptPress]);
+    return { palette, isDark, textScale, screenWidth: width, isStacked, reduceMotion, acceptPress };
+  }, [isDark, textScale, width, isStacked, reduceMotion, acceptPress]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

@@ -1,3 +1,6 @@
+import { SPACE } from './metrics';
+import { measureWidthEm } from './text-width';
+
 export const FONT_FAMILIES = {
   regular: 'Nunito_600SemiBold',
   bold: 'Nunito_800ExtraBold',
@@ -31,18 +34,18 @@ export function scaleFontSize(size: number, textScale: number): number {
   return Math.round(size + (textScale - 1) * Math.min(size, BODY_SIZE));
 }
 
-/** Upper bounds of a glyph's width in the route code face, in ems. */
-function getGlyphWidthEm(glyph: string): number {
-  if (/[^ -ɏ]|[MWm]/u.test(glyph)) return 1;
-  return /[A-Z]/.test(glyph) ? 0.76 : 0.66;
-}
+/** The screen's margins, and a card's padding and border. */
+const CARD_INSET = 2 * (SPACE.margin + SPACE.lg + 1);
 
-/** Returns the largest font size, up to `maxSize`, at which each word of `code` fits `width`. */
-export function fitRouteCodeSize(code: string, width: number, maxSize: number): number {
-  const measureEm = (text: string) =>
-    [...text].reduce((sum, glyph) => sum + getGlyphWidthEm(glyph), 0);
-  const longestWordEm = Math.max(...code.split(/\s+/).map(measureEm));
-  // A code of several words takes about two lines rather than one line a word.
-  const lineEm = Math.max(longestWordEm, measureEm(code) / 2);
-  return Math.max(TEXT_VARIANTS.routeCode.size, Math.min(maxSize, Math.floor(width / lineEm)));
+/**
+ * Like `scaleFontSize`, but a heading shrinks until its longest word fits a card, which reads
+ * better than a broken word. It stays at least as large as the smallest text at `textScale`.
+ */
+export function fitFontSize(text: string, size: number, textScale: number, screenWidth: number) {
+  const scaledSize = scaleFontSize(size, textScale);
+  if (size <= BODY_SIZE) return scaledSize;
+  const longestWordEm = Math.max(...text.split(/[\s/-]/).map(measureWidthEm));
+  const fittingSize = Math.floor((screenWidth - CARD_INSET) / longestWordEm);
+  const minSize = scaleFontSize(TEXT_VARIANTS.supporting.size, textScale);
+  return Math.max(minSize, Math.min(scaledSize, fittingSize));
 }

@@ -1,14 +1,5 @@
-import { describeWatchStatus, listWatchedArrivals } from '@buscue/core';
 import type { Watch } from '@buscue/types';
-import {
-  ButtonRow,
-  LabeledButton,
-  NoticeBanner,
-  RouteCodeText,
-  ScaledText,
-  SignCard,
-  useTheme,
-} from '@buscue/ui';
+import { ButtonRow, LabeledButton, NoticeBanner } from '@buscue/ui';
 
 import { AlertsBanner } from '../../components/AlertsBanner';
 import { AppScreen } from '../../components/AppScreen';
@@ -20,19 +11,16 @@ import { useStopFeed } from '../../hooks/useStopFeed';
 import { useAppNavigation } from '../../navigation/navigation.types';
 import { useAppStore, useRuntime } from '../../runtime/runtime.hooks';
 import { KEEP_OPEN_TEXT } from '../../watch/watch-scheduler';
-import { WatchStatus } from './WatchStatus';
+import { WatchCard } from './WatchCard';
 
 function ArrivalWatch({ watch }: { watch: Watch }) {
   const { watchController } = useRuntime();
   const navigation = useAppNavigation();
-  const { palette } = useTheme();
   const feed = useStopFeed(watch.stopId);
   const requiresForeground = useAppStore('watch', (state) => state.requiresForeground);
   useKeepAwake();
 
   const { stop, routeCode } = watch;
-  const destination =
-    listWatchedArrivals(watch, feed.arrivals)[0]?.destination || watch.destination;
   const footer = (
     <>
       <LabeledButton
@@ -51,21 +39,7 @@ function ArrivalWatch({ watch }: { watch: Watch }) {
       footer={footer}
       showsWatch
     >
-      <SignCard
-        label={describeWatchStatus(watch, feed, feed.nowMs)}
-        onPress={watchController.repeatStatus}
-      >
-        <RouteCodeText code={routeCode} color={palette.tones.sign.foreground} />
-        {destination ? (
-          <ScaledText variant="subtitle" color={palette.signText} isCentered>
-            to {destination}
-          </ScaledText>
-        ) : null}
-        <ScaledText color={palette.signSupportingText} isCentered>
-          from {stop.name}
-        </ScaledText>
-      </SignCard>
-      <WatchStatus watch={watch} feed={feed} />
+      <WatchCard watch={watch} feed={feed} />
       <AlertsBanner feed={feed} stopId={stop.id} routeId={watch.routeId} />
       {requiresForeground && <NoticeBanner icon="cellphone-lock" text={KEEP_OPEN_TEXT} />}
       <ButtonRow

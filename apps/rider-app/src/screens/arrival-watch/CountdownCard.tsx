@@ -25,11 +25,10 @@ function CountdownFigure({ arrival, nowMs }: Omit<CountdownCardProps, 'laterArri
   return <FigureWithUnit figure={`${minutes}`} unit="min" />;
 }
 
-/** Screen readers skip it: the sign card's label says the same in one sentence. */
 export function CountdownCard({ arrival, laterArrival, nowMs }: CountdownCardProps) {
   const isLive = arrival.freshness === 'realtime';
   return (
-    <ContentCard aria-hidden style={styles.card}>
+    <ContentCard style={styles.card}>
       <View style={styles.header}>
         <CountdownFigure arrival={arrival} nowMs={nowMs} />
         <View style={styles.pills}>
@@ -51,7 +50,7 @@ export function CountdownCard({ arrival, laterArrival, nowMs }: CountdownCardPro
       )}
       {!isLive && <ScaledText variant="heading">From the timetable, not tracked</ScaledText>}
       {laterArrival?.headwayMin === null && (
-        <ScaledText>Next one in {getMinutesRemaining(laterArrival, nowMs)} min</ScaledText>
+        <ScaledText>Next one in {getMinutesRemaining(laterArrival, nowMs)}&nbsp;min</ScaledText>
       )}
     </ContentCard>
   );

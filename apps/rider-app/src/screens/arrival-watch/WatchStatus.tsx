@@ -1,21 +1,21 @@
-import { formatClockTime, listWatchedArrivals } from '@buscue/core';
-import type { Watch } from '@buscue/types';
+import { formatClockTime } from '@buscue/core';
+import type { Arrival, Watch } from '@buscue/types';
 import { NoticeBanner } from '@buscue/ui';
 
 import { EmptyFeedMessage } from '../../components/EmptyFeedMessage';
 import { FeedAgeBanner } from '../../components/FeedAgeBanner';
 import { MatchActions } from '../../components/MatchActions';
 import type { StopFeed } from '../../hooks/useStopFeed';
-import { CountdownCard } from './CountdownCard';
 import { DueTimeCard } from './DueTimeCard';
 
 interface WatchStatusProps {
   watch: Watch;
+  arrival: Arrival | undefined;
   feed: StopFeed;
 }
 
-/** What is known of the watched bus: a match, a countdown, an old due time, or nothing. */
-export function WatchStatus({ watch, feed }: WatchStatusProps) {
+/** What is known of a bus that has no countdown: a match, an old due time, or nothing. */
+export function WatchStatus({ watch, arrival, feed }: WatchStatusProps) {
   if (watch.confirmedAt) {
     const matchTime = formatClockTime(Date.parse(watch.confirmedAt));
     return (
@@ -30,11 +30,7 @@ export function WatchStatus({ watch, feed }: WatchStatusProps) {
     );
   }
 
-  const { snapshot, isCurrent, nowMs } = feed;
-  const [arrival, laterArrival] = listWatchedArrivals(watch, snapshot?.arrivals ?? []);
-  if (arrival && isCurrent) {
-    return <CountdownCard arrival={arrival} laterArrival={laterArrival} nowMs={nowMs} />;
-  }
+  const { snapshot, nowMs } = feed;
   return (
     <>
       <FeedAgeBanner feed={feed} />

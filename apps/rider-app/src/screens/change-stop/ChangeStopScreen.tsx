@@ -34,14 +34,14 @@ export function ChangeStopScreen({ navigation }: ScreenProps<'ChangeStop'>) {
     <AppScreen title="Change stop" footer={footer} hasTextInput>
       <LabeledInput
         label="Search stop by name"
+        icon="magnify"
         value={search.text}
         onChangeText={search.changeText}
         onSubmitEditing={search.submit}
         returnKeyType="search"
         autoCorrect={false}
-      >
-        <MicrophoneButton label="Say stop name" voice={search.voice} />
-      </LabeledInput>
+        renderButtons={() => <MicrophoneButton label="Say stop name" voice={search.voice} />}
+      />
       <VoiceStatusBanner status={search.voice.status} />
       {search.searchText ? <StopSearchResults search={search} /> : <NearbyStopList />}
     </AppScreen>

@@ -1,5 +1,5 @@
 import type { Stop } from '@buscue/types';
-import { IconButton, LabeledButton, LabeledInput } from '@buscue/ui';
+import { IconButton, LabeledButton, LabeledInput, useTheme } from '@buscue/ui';
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
@@ -15,10 +15,28 @@ import { VoiceConfirmation } from './VoiceConfirmation';
 function ChooseBus({ stop }: { stop: Stop }) {
   const navigation = useAppNavigation();
   const chooser = useChooseBus(stop);
+  const { isStacked } = useTheme();
   const inputRef = useRef<TextInput>(null);
   const { result, voice, spokenCode } = chooser;
 
   if (spokenCode) return <VoiceConfirmation {...spokenCode} chooser={chooser} />;
+
+  function renderInputButtons(isFocused: boolean) {
+    // The keyboard button gives its room to the text once it has done its job.
+    const hasKeyboardButton = !isFocused && !(isStacked && chooser.text);
+    return (
+      <>
+        {hasKeyboardButton && (
+          <IconButton
+            icon="keyboard-outline"
+            label="Type bus number"
+            onPress={() => inputRef.current?.focus()}
+          />
+        )}
+        <MicrophoneButton label="Say bus number" voice={voice} />
+      </>
+    );
+  }
 
   const hasNoMatch = result.kind === 'no-match' || result.kind === 'invalid';
   const footer = (
@@ -51,14 +69,8 @@ function ChooseBus({ stop }: { stop: Stop }) {
         returnKeyType="go"
         autoCapitalize="characters"
         autoCorrect={false}
-      >
-        <IconButton
-          icon="keyboard-outline"
-          label="Type bus number"
-          onPress={() => inputRef.current?.focus()}
-        />
-        <MicrophoneButton label="Say bus number" voice={voice} />
-      </LabeledInput>
+        renderButtons={renderInputButtons}
+      />
       <VoiceStatusBanner status={voice.status} />
       <RouteResults stop={stop} chooser={chooser} />
     </AppScreen>

@@ -1,9 +1,11 @@
-import { formatSpokenRouteCode } from '@buscue/core';
+import { formatSpokenName, formatSpokenRouteCode } from '@buscue/core';
 import { LabeledButton, RouteCodeText, ScaledText, SignCard, SPACE, useTheme } from '@buscue/ui';
+import { usePreventRemove } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { AppScreen } from '../../components/AppScreen';
 import { useScreenAnnouncement } from '../../hooks/useScreenAnnouncement';
+import { useAppNavigation } from '../../navigation/navigation.types';
 import type { BusChooser, SpokenCode } from './useChooseBus';
 
 interface VoiceConfirmationProps extends SpokenCode {
@@ -12,10 +14,17 @@ interface VoiceConfirmationProps extends SpokenCode {
 
 export function VoiceConfirmation({ transcript, code, chooser }: VoiceConfirmationProps) {
   const { palette } = useTheme();
+  const navigation = useAppNavigation();
   const question = `Did you mean ${formatSpokenRouteCode(code)}?`;
   useScreenAnnouncement(question);
   const matches = chooser.findExactMatches(code);
   const destination = matches.length === 1 ? matches[0]?.destination : undefined;
+
+  // Every way of going back, Android's button included, answers "No".
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') chooser.rejectSpokenCode();
+    else navigation.dispatch(action);
+  });
 
   const footer = (
     <>
@@ -29,7 +38,11 @@ export function VoiceConfirmation({ transcript, code, chooser }: VoiceConfirmati
         <ScaledText variant="lead" isCentered>
           You said “{transcript}”
         </ScaledText>
-        <SignCard label={question}>
+        <SignCard
+          accessible
+          aria-label={question}
+          aria-valuetext={destination ? `To ${formatSpokenName(destination)}` : undefined}
+        >
           <ScaledText variant="title" color={palette.signText} isCentered>
             Did you mean
           </ScaledText>

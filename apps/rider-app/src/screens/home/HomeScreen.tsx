@@ -1,4 +1,4 @@
-import { LabeledButton, RADIUS, SPACE } from '@buscue/ui';
+import { IconButton, LabeledButton, RADIUS, SPACE, useTheme } from '@buscue/ui';
 import { StyleSheet } from 'react-native';
 
 import { AppScreen } from '../../components/AppScreen';
@@ -14,15 +14,19 @@ import { WatchSummaryCard } from './WatchSummaryCard';
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const currentStop = useCurrentStop();
   const watch = useAppStore('watch', (state) => state.watch);
+  const { isStacked } = useTheme();
 
-  const settingsButton = (
+  const openSettings = () => navigation.navigate('Settings');
+  const settingsButton = isStacked ? (
+    <IconButton label="Settings" icon="cog" onPress={openSettings} />
+  ) : (
     <LabeledButton
       label="Settings"
       icon="cog"
       variant="tint"
       isCompact
       style={styles.settings}
-      onPress={() => navigation.navigate('Settings')}
+      onPress={openSettings}
     />
   );
   const footer = (

@@ -23,8 +23,11 @@ export function StopCard({ stop, origin }: CurrentStop) {
   const hasLocationProblem = useAppStore('location', ({ problem }) => problem !== null);
   const isFixWeak = useAppStore('location', ({ fix }) => fix !== null && !isAccurateFix(fix));
   const isForeground = useAppStore('device', (device) => device.isForeground);
+  const isConnected = useAppStore('device', (device) => device.isConnected);
   const isWatching = useAppStore('watch', ({ watch }) => watch !== null);
 
+  // Offline, the arrivals' own banner gives the cause, and trying again cannot help.
+  const hasIssueBanner = origin === 'last-used' && (isConnected || issue !== 'request-failed');
   const caveat = getCaveat(origin, isFixWeak);
   const description = joinSentences(caveat, formatSpokenStopWithDistance(stop));
   // Reopening the app names the stop again, except in the middle of a watch.
@@ -57,7 +60,7 @@ export function StopCard({ stop, origin }: CurrentStop) {
           buttons={hasLocationProblem ? [changeStopButton] : [changeStopButton, guideButton]}
         />
       </ContentCard>
-      {issue && origin === 'last-used' && <LocationIssueBanner issue={issue} />}
+      {issue && hasIssueBanner && <LocationIssueBanner issue={issue} />}
     </>
   );
 }

@@ -1,6 +1,14 @@
-import { describeWatchStatus } from '@buscue/core';
+import { describeWatchStatus, formatSpokenStop } from '@buscue/core';
 import type { Watch } from '@buscue/types';
-import { DecorativeIcon, RouteCodeText, ScaledText, SignCard, SPACE, useTheme } from '@buscue/ui';
+import {
+  DecorativeIcon,
+  RouteCodeText,
+  ScaledText,
+  SignCard,
+  SPACE,
+  TouchTarget,
+  useTheme,
+} from '@buscue/ui';
 import { StyleSheet, View } from 'react-native';
 
 import { useStopFeed } from '../../hooks/useStopFeed';
@@ -15,11 +23,12 @@ export function WatchSummaryCard({ watch }: { watch: Watch }) {
   const { palette, isStacked } = useTheme();
   const feed = useStopFeed(watch.stopId);
   return (
-    <SignCard
+    <TouchTarget
       label={`Watching. ${describeWatchStatus(watch, feed, feed.nowMs)}`}
+      detail={`From ${formatSpokenStop(watch.stop)}`}
       onPress={() => navigation.navigate('ArrivalWatch')}
     >
-      <View style={styles.row}>
+      <SignCard style={styles.row}>
         <View style={styles.content}>
           <RouteCodeText
             code={watch.routeCode}
@@ -36,13 +45,13 @@ export function WatchSummaryCard({ watch }: { watch: Watch }) {
           </View>
         </View>
         {!isStacked && <DecorativeIcon name="chevron-right" color={palette.signText} />}
-      </View>
-    </SignCard>
+      </SignCard>
+    </TouchTarget>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch' },
+  row: { flexDirection: 'row' },
   content: {
     flex: 1,
     flexDirection: 'row',

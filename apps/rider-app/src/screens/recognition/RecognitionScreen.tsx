@@ -1,10 +1,5 @@
 import { joinSentences } from '@buscue/core';
-import {
-  LabeledButton,
-  LoadingPlaceholder,
-  StateMessage,
-  type StateMessageProps,
-} from '@buscue/ui';
+import { LabeledButton, StateMessage, type StateMessageProps } from '@buscue/ui';
 import { useEffect, useState } from 'react';
 
 import { AppScreen } from '../../components/AppScreen';
@@ -52,7 +47,11 @@ export function RecognitionScreen() {
   if (permission === 'undetermined') {
     return (
       <AppScreen title={TITLE}>
-        <LoadingPlaceholder label="Asking for camera access" />
+        <StateMessage
+          icon="camera"
+          title="Asking for camera access"
+          description="BusCue needs the camera to read bus numbers."
+        />
       </AppScreen>
     );
   }

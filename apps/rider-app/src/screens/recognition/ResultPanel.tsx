@@ -21,19 +21,31 @@ const VERDICT_STYLES: Record<
   possible: { tone: 'caution', icon: 'help-circle', codeSize: 96 },
 };
 
+/** Leaves room for the sentence on a small screen with large text. */
+const STACKED_CODE_SIZE = 80;
+
 export function ResultPanel({ report }: { report: RecognitionReport }) {
   const { verdict, code, headline, details } = report;
   const { tone, icon, codeSize } = VERDICT_STYLES[verdict];
-  const { background, foreground } = useTheme().palette.tones[tone];
+  const { palette, isStacked } = useTheme();
+  const { background, foreground } = palette.tones[tone];
   return (
     <View
       accessible
       aria-label={joinSentences(headline.spoken, ...details.map(({ spoken }) => spoken))}
       style={[styles.panel, { backgroundColor: background, borderColor: foreground }]}
     >
-      <DecorativeIcon name={icon} color={foreground} size={verdict === 'match' ? 56 : 36} />
-      <RouteCodeText code={code} color={foreground} maxSize={codeSize} />
-      <ScaledText variant="subtitle" color={foreground} isCentered>
+      <DecorativeIcon
+        name={icon}
+        color={foreground}
+        size={verdict === 'match' && !isStacked ? 56 : 36}
+      />
+      <RouteCodeText
+        code={code}
+        color={foreground}
+        maxSize={isStacked ? STACKED_CODE_SIZE : codeSize}
+      />
+      <ScaledText variant={isStacked ? 'heading' : 'subtitle'} color={foreground} isCentered>
         {headline.display}
       </ScaledText>
       {details.map(({ display }) => (

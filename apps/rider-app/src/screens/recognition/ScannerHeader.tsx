@@ -1,10 +1,22 @@
 import { formatSpokenRouteCode } from '@buscue/core';
 import type { Watch } from '@buscue/types';
-import { LabeledButton, RADIUS, ScaledText, SPACE, useTheme } from '@buscue/ui';
+import {
+  IconButton,
+  LabeledButton,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  RouteCodeText,
+  ScaledText,
+  SPACE,
+  useTheme,
+} from '@buscue/ui';
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { useTitleFocus } from '../../hooks/useTitleFocus';
+
+/** The screen's margins, the exit button and the title's padding. */
+const TITLE_INSET = 2 * (SPACE.margin + SPACE.md) + MIN_TARGET_SIZE + SPACE.sm;
 
 interface ScannerHeaderProps {
   watch: Watch | null;
@@ -12,24 +24,32 @@ interface ScannerHeaderProps {
 }
 
 export function ScannerHeader({ watch, onExit }: ScannerHeaderProps) {
-  const { overlay, sign } = useTheme().palette.tones;
+  const { palette, screenWidth, isStacked } = useTheme();
+  const { overlay, sign } = palette.tones;
   const titleRef = useTitleFocus(useIsFocused());
   return (
     <View style={styles.header}>
-      <LabeledButton label="Exit" icon="close" variant="overlay" isCompact onPress={onExit} />
+      {isStacked ? (
+        <IconButton label="Exit" icon="close" onPress={onExit} />
+      ) : (
+        <LabeledButton label="Exit" icon="close" variant="overlay" isCompact onPress={onExit} />
+      )}
       <View style={[styles.title, { backgroundColor: overlay.background }]}>
         <ScaledText
           ref={titleRef}
           role="heading"
           aria-label={watch ? `Looking for ${formatSpokenRouteCode(watch.routeCode)}` : undefined}
-          variant="bodyBold"
+          variant={isStacked ? 'supportingBold' : 'bodyBold'}
           color={overlay.foreground}
         >
           {watch ? 'Looking for ' : 'Reading bus numbers'}
           {watch && (
-            <ScaledText variant="routeCode" color={sign.foreground}>
-              {watch.routeCode}
-            </ScaledText>
+            <RouteCodeText
+              code={watch.routeCode}
+              color={sign.foreground}
+              width={screenWidth - TITLE_INSET}
+              maxSize={isStacked ? 40 : 26}
+            />
           )}
         </ScaledText>
       </View>
@@ -40,14 +60,15 @@ export function ScannerHeader({ watch, onExit }: ScannerHeaderProps) {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     gap: SPACE.sm,
   },
   title: {
     justifyContent: 'center',
-    maxWidth: '100%',
-    paddingHorizontal: SPACE.lg,
+    flexShrink: 1,
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.button,
   },

@@ -1,8 +1,9 @@
-import { formatSpokenRouteCode } from '@buscue/core';
+import { describeWatchStatus, formatSpokenRouteCode } from '@buscue/core';
 import type { Watch } from '@buscue/types';
 import {
+  fitRouteSign,
+  FullScreenCode,
   LabeledButton,
-  RouteCodeText,
   ScaledText,
   ScreenLayout,
   SPACE,
@@ -11,6 +12,7 @@ import {
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CaptionBanner } from '../../components/CaptionBanner';
 import { useActiveWatch } from '../../hooks/useActiveWatch';
@@ -21,52 +23,69 @@ import { useTitleFocus } from '../../hooks/useTitleFocus';
 import { useScreenExit } from '../../navigation/useScreenExit';
 import { formatWatchHeadline } from '../../watch/watch-headline';
 
-const INSTRUCTION = 'Hold the phone upright, screen towards the bus';
+const UPRIGHT_INSTRUCTION = 'Hold the phone upright, screen towards the bus';
+/** The rider is behind the screen, so the driver's left is the rider's right. */
+const SIDEWAYS_INSTRUCTION =
+  'Hold the phone sideways, its top to your right, screen towards the bus';
+
+/** The heading, the instruction and the button. With large text the last two scroll instead. */
+const CONTROLS_HEIGHT = 212;
+const STACKED_CONTROLS_HEIGHT = 76;
+
+function useSignSize() {
+  const { isStacked } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const controlsHeight = isStacked ? STACKED_CONTROLS_HEIGHT : CONTROLS_HEIGHT;
+  return { width, height: height - top - bottom - controlsHeight };
+}
 
 function RouteSign({ watch }: { watch: Watch }) {
-  const { palette } = useTheme();
+  const { palette, isStacked } = useTheme();
   const feed = useStopFeed(watch.stopId);
   const titleRef = useTitleFocus(useIsFocused());
   const exitScreen = useScreenExit();
-  const { width, height } = useWindowDimensions();
+  const size = useSignSize();
+  const fit = fitRouteSign(watch.routeCode, size.width, size.height);
+  const instruction = fit.isSideways ? SIDEWAYS_INSTRUCTION : UPRIGHT_INSTRUCTION;
+  const spokenCode = formatSpokenRouteCode(watch.routeCode);
   useKeepAwake();
-  useScreenAnnouncement(`Showing ${formatSpokenRouteCode(watch.routeCode)}. ${INSTRUCTION}`);
+  useScreenAnnouncement(`Showing ${spokenCode}. ${instruction}`);
 
-  const { background, foreground } = palette.tones.sign;
+  const headline = (
+    <ScaledText
+      aria-label={describeWatchStatus(watch, feed, feed.nowMs)}
+      variant="heading"
+      color={palette.signText}
+    >
+      {formatWatchHeadline(watch, feed)}
+    </ScaledText>
+  );
   return (
     <ScreenLayout
-      background={<View style={[styles.fill, { backgroundColor: background }]} />}
+      background={
+        <View style={[styles.fill, { backgroundColor: palette.tones.sign.background }]} />
+      }
       footer={<LabeledButton label="Done" variant="overlay" onPress={exitScreen} />}
       onEscape={exitScreen}
     >
       <StatusBar style="light" />
-      <ScaledText
-        ref={titleRef}
-        role="heading"
-        variant="heading"
-        color={palette.signText}
-        isCentered
-      >
-        Show the driver
-      </ScaledText>
-      <CaptionBanner showsWatch />
-      <View
-        accessible
-        aria-label={`Bus ${formatSpokenRouteCode(watch.routeCode)}`}
-        style={styles.sign}
-      >
-        <RouteCodeText
-          code={watch.routeCode}
-          color={foreground}
-          width={width}
-          maxSize={height / 2}
-        />
+      <View style={styles.header}>
+        <ScaledText
+          ref={titleRef}
+          role="heading"
+          variant={isStacked ? 'supportingBold' : 'heading'}
+          color={palette.signSupportingText}
+        >
+          Show the driver
+        </ScaledText>
+        {!isStacked && headline}
       </View>
-      <ScaledText variant="subtitle" color={palette.signText} isCentered>
-        {formatWatchHeadline(watch, feed)}
-      </ScaledText>
-      <ScaledText color={palette.signSupportingText} isCentered>
-        {INSTRUCTION}
+      <FullScreenCode code={watch.routeCode} label={`Bus ${spokenCode}`} fit={fit} {...size} />
+      {isStacked && headline}
+      <CaptionBanner showsWatch />
+      <ScaledText variant="supporting" color={palette.signSupportingText} isCentered={!isStacked}>
+        {instruction}
       </ScaledText>
     </ScreenLayout>
   );
@@ -79,5 +98,10 @@ export function RouteSignScreen() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  sign: { flexGrow: 1, justifyContent: 'center', marginHorizontal: -SPACE.margin },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+  },
 });

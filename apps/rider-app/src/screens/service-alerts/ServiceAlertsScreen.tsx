@@ -1,6 +1,13 @@
 import { joinSentences, selectAlerts, type RouteOption } from '@buscue/core';
 import type { ServiceAlert } from '@buscue/types';
-import { ContentCard, LabeledButton, ScaledText, StateMessage, StatusPill } from '@buscue/ui';
+import {
+  ContentCard,
+  LabeledButton,
+  ScaledText,
+  SPACE,
+  StateMessage,
+  StatusPill,
+} from '@buscue/ui';
 import { StyleSheet, View } from 'react-native';
 
 import { AppScreen } from '../../components/AppScreen';
@@ -15,6 +22,10 @@ function describeScope({ routeIds }: ServiceAlert, options: readonly RouteOption
   return codes.size > 0 ? `Bus ${[...codes].join(', ')}` : 'Some buses';
 }
 
+function describeHeading(alert: ServiceAlert, options: readonly RouteOption[]): string {
+  return joinSentences(describeScope(alert, options), alert.summary);
+}
+
 export function ServiceAlertsScreen({ route }: ScreenProps<'ServiceAlerts'>) {
   const { announcer } = useRuntime();
   const { feed, options } = useRouteOptions(route.params.stopId);
@@ -22,11 +33,7 @@ export function ServiceAlertsScreen({ route }: ScreenProps<'ServiceAlerts'>) {
 
   function readAlerts() {
     const text = joinSentences(
-      ...alerts.flatMap((alert) => [
-        describeScope(alert, options),
-        alert.summary,
-        alert.description,
-      ]),
+      ...alerts.flatMap((alert) => [describeHeading(alert, options), alert.description]),
     );
     announcer.enqueue({ kind: 'screen', text });
   }
@@ -39,12 +46,15 @@ export function ServiceAlertsScreen({ route }: ScreenProps<'ServiceAlerts'>) {
       <FeedAgeBanner feed={feed} />
       {alerts.map((alert) => (
         <ContentCard key={alert.id}>
-          <View style={styles.scope}>
+          <View
+            accessible
+            role="heading"
+            aria-label={describeHeading(alert, options)}
+            style={styles.heading}
+          >
             <StatusPill tone="caution" icon="alert" text={describeScope(alert, options)} />
+            <ScaledText variant="heading">{alert.summary}</ScaledText>
           </View>
-          <ScaledText variant="heading" role="heading">
-            {alert.summary}
-          </ScaledText>
           {alert.description ? <ScaledText>{alert.description}</ScaledText> : null}
         </ContentCard>
       ))}
@@ -60,4 +70,4 @@ export function ServiceAlertsScreen({ route }: ScreenProps<'ServiceAlerts'>) {
   );
 }
 
-const styles = StyleSheet.create({ scope: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ heading: { alignItems: 'flex-start', gap: SPACE.md } });

@@ -13,11 +13,14 @@ export function PrivacySection() {
   const recognitionCount = useAppStore('recognitions', ({ recognitions }) => recognitions.length);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const storedData = [
-    formatCount(favouriteCount, 'saved bus', 'saved buses'),
-    formatCount(noteCount, 'stop note'),
-    formatCount(recognitionCount, 'camera reading'),
-  ].join(', ');
+  const storedItems = [
+    favouriteCount > 0 && formatCount(favouriteCount, 'saved bus', 'saved buses'),
+    noteCount > 0 && formatCount(noteCount, 'stop note'),
+    recognitionCount > 0 && formatCount(recognitionCount, 'camera reading'),
+  ];
+  const storedData = [storedItems.filter(Boolean).join(', '), 'your recent stops']
+    .filter(Boolean)
+    .join(' and ');
 
   function clearData() {
     setIsConfirming(false);

@@ -11,7 +11,7 @@ interface GuidanceDialProps {
 function DialContent({ view, label }: GuidanceDialProps) {
   const { isStacked } = useTheme();
   const { height } = useWindowDimensions();
-  const size = isStacked ? 140 : Math.round(height * 0.23);
+  const size = isStacked ? 140 : Math.round(height * 0.27);
 
   if (view.kind === 'locating') {
     return (
@@ -19,7 +19,7 @@ function DialContent({ view, label }: GuidanceDialProps) {
         <PulsingView>
           <IconDisc icon="crosshairs-gps" size={size} />
         </PulsingView>
-        <ScaledText variant="subtitle" isCentered style={styles.heading}>
+        <ScaledText variant="subtitle" isCentered>
           {label}
         </ScaledText>
       </>
@@ -29,7 +29,7 @@ function DialContent({ view, label }: GuidanceDialProps) {
     return (
       <>
         <IconDisc icon="bus-stop" tone="sign" size={size} />
-        <ScaledText variant="title" isCentered style={styles.heading}>
+        <ScaledText variant="title" isCentered>
           The stop is close
         </ScaledText>
         <ScaledText isCentered>Location cannot place the pole exactly.</ScaledText>
@@ -43,12 +43,15 @@ function DialContent({ view, label }: GuidanceDialProps) {
         icon={view.relativeBearingDeg === null ? 'compass-off' : 'arrow-up-bold'}
         tone="sign"
         size={size}
+        iconScale={view.relativeBearingDeg === null ? undefined : 0.8}
         rotationDeg={view.relativeBearingDeg ?? 0}
       />
-      <FigureWithUnit figure={figure} unit={unit} />
-      <ScaledText variant="title" isCentered>
-        {view.clockHour === null ? 'Direction unknown' : `at ${view.clockHour} o’clock`}
-      </ScaledText>
+      <View style={styles.reading}>
+        <FigureWithUnit figure={figure} unit={unit} />
+        <ScaledText variant="title" isCentered>
+          {view.clockHour === null ? 'Direction unknown' : `at ${view.clockHour} o’clock`}
+        </ScaledText>
+      </View>
     </>
   );
 }
@@ -62,6 +65,6 @@ export function GuidanceDial(props: GuidanceDialProps) {
 }
 
 const styles = StyleSheet.create({
-  dial: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  heading: { marginTop: SPACE.md },
+  reading: { alignItems: 'center' },
+  dial: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.md },
 });

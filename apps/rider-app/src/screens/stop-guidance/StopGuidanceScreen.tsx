@@ -1,6 +1,5 @@
 import {
   describeGuidance,
-  formatDirection,
   formatDistance,
   formatSpokenDistance,
   formatSpokenStop,
@@ -13,10 +12,12 @@ import {
   NoticeBanner,
   ScaledText,
   SPACE,
+  useTheme,
 } from '@buscue/ui';
 import { StyleSheet } from 'react-native';
 
 import { AppScreen } from '../../components/AppScreen';
+import { formatWrappableDirection } from '../../components/direction-text';
 import { StopPills } from '../../components/StopPills';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { LocationIssueMessage } from '../../location/LocationIssueMessage';
@@ -42,6 +43,7 @@ function StopHeader({ stop }: { stop: Stop }) {
 function StopGuidance({ stop }: { stop: Stop }) {
   const { announcer, stopSelector } = useRuntime();
   const navigation = useAppNavigation();
+  const { isStacked } = useTheme();
   const note = useAppStore('stopNotes', ({ notes }) => findNoteText(notes, stop.id));
   const guidance = useStopGuidance(stop, note);
   useKeepAwake();
@@ -71,14 +73,15 @@ function StopGuidance({ stop }: { stop: Stop }) {
   );
   return (
     <AppScreen title="Guide me" action={noteButton} footer={footer}>
-      <StopHeader stop={stop} />
+      {!isStacked && <StopHeader stop={stop} />}
       <GuidanceDial view={view} label={description} />
+      {isStacked && <StopHeader stop={stop} />}
       {note && <NoticeBanner tone="tint" icon="note-text" text="Your note" detail={note} />}
       {otherStop && (
         <NoticeBanner
           tone="tint"
           icon="swap-horizontal"
-          text={`Switch to ${[otherStop.name, formatDirection(otherStop.direction)].filter(Boolean).join(', ')}`}
+          text={`Switch to ${[otherStop.name, formatWrappableDirection(otherStop.direction, isStacked)].filter(Boolean).join(', ')}`}
           spokenText={`Switch to ${formatSpokenStop(otherStop)}`}
           detail="That stop is also near you."
           onPress={() => switchStop(otherStop)}
