@@ -7,8 +7,7 @@ import type { AppServices } from '@buscue/rider-app/src/runtime/app-services';
 import { Platform } from 'react-native';
 
 import { createFakeServices, type FakeServices } from './fakes/fake-services';
-import { completeOnboarding } from './fakes/stored-data';
-import type { Scenario } from './scenarios/scenario.types';
+import { StreetScene } from './fakes/StreetScene';
 
 const IS_BROWSER = Platform.OS === 'web';
 
@@ -49,12 +48,9 @@ export function createDemoServices(ocrUrl: string): AppServices {
   };
 }
 
-/** Returns the fakes as `scenario` arranges them. What the rider hears and feels stays real. */
-export async function createScenarioServices(scenario: Scenario): Promise<AppServices> {
-  const fakes = createFakeServices();
-  completeOnboarding(fakes);
-  await scenario.arrange(fakes);
+/** Returns `fakes` with real output, so that the rider sees, hears and feels a scenario. */
+export function addDeviceOutput(fakes: FakeServices): AppServices {
+  fakes.camera.Scene = StreetScene;
   const { speech, haptics, screenReader, appState } = createDeviceServices();
-  const output = IS_BROWSER ? { speech } : { speech, haptics, screenReader, appState };
-  return { ...fakes, ...output, ...scenario.overrides };
+  return IS_BROWSER ? { ...fakes, speech } : { ...fakes, speech, haptics, screenReader, appState };
 }

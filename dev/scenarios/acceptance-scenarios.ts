@@ -1,22 +1,12 @@
-import { EMPTY_FRAME } from '../fakes/fake-recognizer';
-import { storeCachedVisit, storeFavourites, storeSettings } from '../fakes/stored-data';
-import type { Scenario } from './scenario.types';
-
-function createReadingScenario(description: string, code: string, confidence: number): Scenario {
-  return {
-    description,
-    arrange({ arrivalSource, busRecognizer }) {
-      arrivalSource.script = [[{ minutes: 2, stopsAway: 1 }]];
-      busRecognizer.script = [EMPTY_FRAME, { code, confidence }];
-    },
-  };
-}
+import { storeCachedVisit, storeFavourites } from '../fakes/stored-data';
+import { createReadingScenario } from './camera-scenarios';
+import type { Scenarios } from './scenario.types';
 
 export const ACCEPTANCE_SCENARIOS = {
   'fresh-install': {
     description: 'Onboarding, then Home speaks the nearest stop and has no saved buses.',
-    arrange({ storage, permissions }) {
-      storage.items.clear();
+    settings: { hasCompletedOnboarding: false },
+    arrange({ permissions }) {
       permissions.statuses = {
         location: 'undetermined',
         camera: 'undetermined',
@@ -35,9 +25,18 @@ export const ACCEPTANCE_SCENARIOS = {
       arrivalSource.script = [[{ minutes: 6 }], [{ minutes: 4 }]];
     },
   },
-  'other-bus': createReadingScenario('Watch 720; the camera reads 401.', '401', 0.9),
-  match: createReadingScenario('Watch 720; the camera reads 720.', '720', 0.85),
-  'possible-match': createReadingScenario('Watch 720; the camera is unsure of 720.', '720', 0.5),
+  'other-bus': createReadingScenario('Watch 720; the camera reads 401.', {
+    code: '401',
+    confidence: 0.9,
+  }),
+  match: createReadingScenario('Watch 720; the camera reads 720.', {
+    code: '720',
+    confidence: 0.85,
+  }),
+  'possible-match': createReadingScenario('Watch 720; the camera is unsure of 720.', {
+    code: '720',
+    confidence: 0.5,
+  }),
   offline: {
     description: 'Airplane mode, with arrivals from 3 minutes ago.',
     async arrange(fakes) {
@@ -53,9 +52,7 @@ export const ACCEPTANCE_SCENARIOS = {
   },
   'large-text': {
     description: 'Text size 200%.',
-    arrange(fakes) {
-      storeSettings(fakes, { textScale: 2 });
-      storeFavourites(fakes, ['720']);
-    },
+    settings: { textScale: 2 },
+    arrange: (fakes) => storeFavourites(fakes, ['720']),
   },
-} satisfies Record<string, Scenario>;
+} satisfies Scenarios;

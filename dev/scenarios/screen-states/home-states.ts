@@ -1,0 +1,120 @@
+import type { ScreenStates } from './screen-state.types';
+import {
+  OPEN_CAMERA,
+  WAIT_FOR_REFRESH,
+  WAIT_FOR_RETRIES,
+  WATCH_720,
+  WATCH_SAVED_BUS,
+} from './steps';
+
+export const HOME_STATES: ScreenStates = {
+  'onboarding-location': { scenario: 'fresh-install', proof: 'Step 1 of 3' },
+  'onboarding-camera': {
+    scenario: 'fresh-install',
+    steps: [{ press: 'Skip' }],
+    proof: 'Step 2 of 3',
+  },
+  'onboarding-microphone': {
+    scenario: 'fresh-install',
+    steps: [{ press: 'Skip' }, { press: 'Skip' }],
+    proof: 'Step 3 of 3',
+  },
+  home: { scenario: 'at-stop', proof: 'Also coming' },
+  'home-no-saved-buses': { scenario: 'threshold', proof: 'No saved buses yet.' },
+  'home-watching': {
+    scenario: 'at-stop',
+    steps: [WATCH_720, { press: 'Back' }],
+    proof: 'Watching from',
+  },
+  'home-locating': { scenario: 'location-first-search', proof: 'Finding your stop' },
+  'home-loading': { scenario: 'slow-feed', proof: 'Checking arrivals' },
+  'home-offline': { scenario: 'offline', proof: 'Updated 3 min ago, offline' },
+  'home-no-arrivals': { scenario: 'no-arrivals', proof: 'No buses currently scheduled' },
+  'home-alerts': { scenario: 'alerts', proof: '2 service alerts' },
+  'home-storage-full': { scenario: 'storage-full', proof: 'Changes are not being saved' },
+  'home-feed-unreachable': {
+    scenario: 'feed-unreachable',
+    steps: [WAIT_FOR_RETRIES],
+    proof: 'Check your internet connection. BusCue',
+  },
+  'home-feed-timeout': {
+    scenario: 'feed-timeout',
+    steps: [WAIT_FOR_RETRIES],
+    proof: 'taking too long',
+  },
+  'home-feed-busy': {
+    scenario: 'feed-busy',
+    steps: [WAIT_FOR_RETRIES],
+    proof: 'The bus service is busy',
+  },
+  'home-feed-server-error': {
+    scenario: 'feed-server-error',
+    steps: [WAIT_FOR_RETRIES],
+    proof: 'not answering properly',
+  },
+  'home-feed-malformed': {
+    scenario: 'feed-malformed',
+    steps: [WAIT_FOR_RETRIES],
+    proof: 'could not be read',
+  },
+  'home-feed-oversized': { scenario: 'feed-oversized', proof: 'too large' },
+  'home-feed-unauthorized': { scenario: 'feed-unauthorized', proof: 'refused this app' },
+  'home-feed-stop-removed': { scenario: 'feed-stop-removed', proof: 'no longer lists this stop' },
+  'home-location-not-asked': {
+    scenario: 'location-not-asked',
+    proof: 'Location is not allowed yet',
+  },
+  'home-location-denied': { scenario: 'location-denied', proof: 'Location access is off' },
+  'home-last-stop-used': { scenario: 'location-denied-known-stop', proof: 'Last stop used' },
+  'home-location-off': { scenario: 'location-off', proof: 'Location is switched off' },
+  'home-location-approximate': {
+    scenario: 'location-approximate',
+    proof: 'Location is only approximate',
+  },
+  'home-location-failed': { scenario: 'location-failed', proof: 'Cannot find your location' },
+  'home-location-weak': { scenario: 'location-weak', proof: 'Weak location' },
+  'home-no-stops': { scenario: 'no-stops-nearby', proof: 'No stops nearby' },
+  'home-out-of-area': { scenario: 'out-of-area', proof: 'Outside the service area' },
+  'home-nearby-failed': { scenario: 'nearby-failed', proof: 'Cannot load nearby stops' },
+  'home-long-text': { scenario: 'hyphenated-code', proof: 'Massachusetts' },
+  'home-watching-named-route': {
+    scenario: 'named-route',
+    steps: [WATCH_SAVED_BUS, { press: 'Back' }],
+    proof: 'Watching from',
+  },
+  'home-forty-routes': { scenario: 'forty-routes', proof: 'Also coming' },
+  'home-long-alert': { scenario: 'long-alert', proof: '1 service alert' },
+  alerts: { scenario: 'alerts', steps: [{ press: '2 service alerts' }], proof: 'Quay Lane' },
+  'alerts-long': {
+    scenario: 'long-alert',
+    steps: [{ press: '1 service alert' }],
+    proof: 'tactile paving',
+  },
+  'alerts-ended': {
+    scenario: 'alerts-ending',
+    steps: [{ press: '2 service alerts' }, WAIT_FOR_REFRESH],
+    proof: 'No service alerts',
+  },
+  settings: { scenario: 'at-stop', steps: [{ press: 'Settings' }], proof: 'Speech and vibration' },
+  'settings-samples': {
+    scenario: 'camera-denied',
+    steps: [
+      { press: 'Settings' },
+      { press: 'Open the camera' },
+      { press: 'Vibration' },
+      { press: 'Test sound' },
+    ],
+    proof: 'Three long pulses',
+  },
+  'settings-clear': {
+    scenario: 'at-stop',
+    steps: [{ press: 'Settings' }, { press: 'Clear favourites' }],
+    proof: 'It cannot be undone',
+  },
+  recovery: {
+    scenario: 'render-error',
+    steps: [OPEN_CAMERA],
+    proof: 'This screen stopped working',
+  },
+  misconfigured: { scenario: 'misconfigured', proof: 'BusCue is not set up' },
+};
