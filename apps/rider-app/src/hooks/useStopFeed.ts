@@ -1,4 +1,8 @@
-import { getFeedState, useArrivalsQueryState } from '@buscue/api-client/queries';
+import {
+  applyConnectionState,
+  getFeedState,
+  useArrivalsQueryState,
+} from '@buscue/api-client/queries';
 import { isSnapshotFresh, listUpcomingArrivals, type FeedState } from '@buscue/core';
 import type { Arrival } from '@buscue/types';
 
@@ -21,8 +25,7 @@ export function useStopFeed(stopId: string): StopFeed {
   const nowMs = useNow(isVisible);
   const feed = getFeedState(useArrivalsQueryState(arrivalsFeed, stopId, isVisible), nowMs);
 
-  const { snapshot } = feed;
-  const failure = isConnected ? feed.failure : 'unreachable';
+  const { snapshot, failure } = applyConnectionState(feed, isConnected);
   const isCurrent = snapshot !== null && !failure && isSnapshotFresh(snapshot, nowMs);
   return { snapshot, failure, arrivals: listUpcomingArrivals(snapshot, nowMs), isCurrent, nowMs };
 }

@@ -23,16 +23,16 @@ export function bindFeedCache<Data>(
     schema: z.object({ stopId: z.string(), updatedAtMs: z.number(), data: dataSchema }),
     getRecords: () =>
       queryClient
-        .getQueriesData<Data>({ queryKey: [queryName] })
+        .getQueriesData<Data | null>({ queryKey: [queryName] })
         .flatMap(([queryKey, data]) => {
           const updatedAtMs = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
-          return data === undefined ? [] : [{ stopId: String(queryKey[1]), updatedAtMs, data }];
+          return data ? [{ stopId: String(queryKey[1]), updatedAtMs, data }] : [];
         })
         .sort((a, b) => b.updatedAtMs - a.updatedAtMs)
         .slice(0, stopCount),
     restoreRecords(records) {
       for (const { stopId, updatedAtMs, data } of records) {
-        if (queryClient.getQueryData([queryName, stopId]) !== undefined) continue;
+        if (queryClient.getQueryData([queryName, stopId])) continue;
         queryClient.setQueryData([queryName, stopId], data, { updatedAt: updatedAtMs });
       }
     },

@@ -1,4 +1,9 @@
-import { ServiceError, type ArrivalSource, type Coordinates } from '@buscue/types';
+import {
+  ServiceError,
+  type ArrivalSource,
+  type Coordinates,
+  type StopArrivals,
+} from '@buscue/types';
 import { queryOptions } from '@tanstack/react-query';
 
 export const NEARBY_RADIUS_M = 500;
@@ -13,7 +18,7 @@ const MAX_RESPONSE_DELAY_MS = 30_000;
 export function getArrivalsQuery(source: ArrivalSource, stopId: string) {
   return queryOptions({
     queryKey: ['arrivals', stopId],
-    queryFn: async ({ signal }) => {
+    queryFn: async ({ signal }): Promise<StopArrivals | null> => {
       const startedAtMs = Date.now();
       const stopArrivals = await source.getArrivals(stopId, { signal });
       const delayMs = Date.now() - startedAtMs;
@@ -22,6 +27,9 @@ export function getArrivalsQuery(source: ArrivalSource, stopId: string) {
       }
       return stopArrivals;
     },
+    // A query whose data is undefined clears its error each time that it starts again.
+    initialData: null,
+    initialDataUpdatedAt: 0,
     gcTime: STOP_CACHE_TIME_MS,
   });
 }
