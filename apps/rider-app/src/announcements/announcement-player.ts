@@ -14,6 +14,8 @@ const HAPTIC_DURATIONS_MS: Record<HapticPattern, number> = {
 const SPEECH_START_TIMEOUT_MS = 3_000;
 /** About twice the time that a character takes at rate 1. */
 const SPEECH_TIMEOUT_PER_CHARACTER_MS = 140;
+/** A timer that fires later than this was suspended with the app. */
+const MAX_TIMER_LAG_MS = 2_000;
 
 /** Delivers one announcement at a time by speech or screen reader, and by vibration. */
 export function createAnnouncementPlayer(
@@ -37,12 +39,14 @@ export function createAnnouncementPlayer(
     const { speechRate } = stores.settings.getState();
     const timeoutMs =
       SPEECH_START_TIMEOUT_MS + (text.length * SPEECH_TIMEOUT_PER_CHARACTER_MS) / speechRate;
-    try {
-      const result = await Promise.race([speech.speak(text, speechRate), waitFor(timeoutMs)]);
-      if (result === 'elapsed') speech.stop();
-    } catch {
-      screenReader.announce(text, false);
-    }
+    const deadlineMs = Date.now() + timeoutMs;
+    const utterance = speech.speak(text, speechRate).catch(() => 'failed' as const);
+    const result = await Promise.race([utterance, waitFor(timeoutMs)]);
+    if (result === undefined) return;
+    if (result === 'elapsed') speech.stop();
+    // The engine may have said nothing, and a repetition is better than silence.
+    const isCurrent = Date.now() - deadlineMs < MAX_TIMER_LAG_MS;
+    if (isCurrent && stores.device.getState().isScreenReaderOn) screenReader.announce(text, false);
   }
 
   async function deliverText({ kind, text }: Announcement) {

@@ -1,7 +1,11 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { useRuntime } from '../runtime/runtime.hooks';
+import { useAppStore, useRuntime } from '../runtime/runtime.hooks';
 import { useIsVisible } from './useIsVisible';
+import { TITLE_FOCUS_DELAY_MS } from './useTitleFocus';
+
+/** A screen reader cuts off an announcement when the screen's title takes focus. */
+const SCREEN_READER_HOLD_MS = TITLE_FOCUS_DELAY_MS + 150;
 
 interface ScreenAnnouncementOptions {
   /** The text is spoken once for each value of `key`. Defaults to the text itself. */
@@ -19,6 +23,8 @@ export function useScreenAnnouncement(
 ): void {
   const { announcer } = useRuntime();
   const isVisible = useIsVisible();
+  const isScreenReaderOn = useAppStore('device', (device) => device.isScreenReaderOn);
+  const shownAtMs = useRef(0);
   const announcedKey = useRef<string | null>(null);
   const currentKey = text === null ? null : (key ?? text);
 
@@ -28,9 +34,15 @@ export function useScreenAnnouncement(
   });
 
   useEffect(() => {
+    if (isVisible) shownAtMs.current = Date.now();
+  }, [isVisible]);
+
+  useEffect(() => {
     if (!isVisible || announcedKey.current === currentKey) return;
-    if (delayMs === 0) return announce();
-    const timer = setTimeout(announce, delayMs);
+    const shownForMs = Math.abs(Date.now() - shownAtMs.current);
+    const waitMs = Math.max(delayMs, isScreenReaderOn ? SCREEN_READER_HOLD_MS - shownForMs : 0);
+    if (waitMs === 0) return announce();
+    const timer = setTimeout(announce, waitMs);
     return () => clearTimeout(timer);
-  }, [currentKey, delayMs, isVisible]);
+  }, [currentKey, delayMs, isScreenReaderOn, isVisible]);
 }

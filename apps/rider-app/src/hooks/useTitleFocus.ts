@@ -4,7 +4,7 @@ import type { Text } from 'react-native';
 import { useRuntime } from '../runtime/runtime.hooks';
 
 /** A screen reader ignores a focus request during a screen transition. */
-const TRANSITION_DURATION_MS = 450;
+export const TITLE_FOCUS_DELAY_MS = 450;
 
 /** Returns the ref of a title that takes screen reader focus when `isActive` becomes true. */
 export function useTitleFocus(isActive: boolean) {
@@ -14,7 +14,7 @@ export function useTitleFocus(isActive: boolean) {
     if (!isActive) return;
     const timer = setTimeout(() => {
       if (titleRef.current) screenReader.focus(titleRef.current);
-    }, TRANSITION_DURATION_MS);
+    }, TITLE_FOCUS_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isActive, screenReader]);
   return titleRef;

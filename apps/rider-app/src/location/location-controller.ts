@@ -1,5 +1,10 @@
 import { getErrorKind, getNearbyStopsQuery } from '@buscue/api-client/queries';
-import { isAccurateFix, shouldRecomputeNearestStop } from '@buscue/core';
+import {
+  getDistanceM,
+  isAccurateFix,
+  shouldRecomputeNearestStop,
+  STOP_AREA_RADIUS_M,
+} from '@buscue/core';
 import type { LocationFix } from '@buscue/types';
 
 import type { Unsubscribe } from '../device/device.types';
@@ -16,6 +21,8 @@ export interface LocationController {
   start(): Unsubscribe;
   /** Starts again after a failure of the position or of the nearby stops. */
   retry(): void;
+  /** Records that a position subscription has failed, with the cause where one can be found. */
+  reportFailure(): void;
 }
 
 export function createLocationController(
@@ -48,7 +55,9 @@ export function createLocationController(
   }
 
   async function loadNearbyStops(anchor: LocationFix) {
-    stores.location.setState({ anchor });
+    const previousAnchor = stores.location.getState().anchor;
+    const hasLeftArea = previousAnchor && getDistanceM(previousAnchor, anchor) > STOP_AREA_RADIUS_M;
+    stores.location.setState(hasLeftArea ? { anchor, nearby: UNLOCATED_STATE.nearby } : { anchor });
     const nearby = await fetchNearbyStops(anchor);
     if (stores.location.getState().anchor !== anchor) return;
     stores.location.setState({ nearby });
@@ -66,19 +75,29 @@ export function createLocationController(
     onFix(fix);
   }
 
+  function readAvailability() {
+    return services.location.getAvailability().catch(() => 'failed' as const);
+  }
+
+  async function reportFailure() {
+    const failedTracking = tracking;
+    const availability = await readAvailability();
+    if (tracking !== failedTracking) return;
+    setProblem(availability === 'precise' ? 'failed' : availability);
+  }
+
   async function trackPosition(signal: AbortSignal) {
     const permission = stores.device.getState().permissions.location;
     if (permission !== 'granted') return setProblem(permission);
-    const availability = await services.location.getAvailability().catch(() => 'failed' as const);
+    const availability = await readAvailability();
     if (signal.aborted) return;
     if (availability !== 'precise') return setProblem(availability);
 
-    const { fix, nearby } = stores.location.getState();
-    stores.location.setState({ problem: null });
+    const { problem, fix, nearby } = stores.location.getState();
+    // Only a fix ends a failure, or each automatic retry would announce it again.
+    if (problem !== 'failed') stores.location.setState({ problem: null });
     if (fix && nearby.status === 'failed') void loadNearbyStops(fix);
-    const unsubscribe = services.location.watchPosition('nearby', handleFix, () =>
-      setProblem('failed'),
-    );
+    const unsubscribe = services.location.watchPosition('nearby', handleFix, reportFailure);
     signal.addEventListener('abort', unsubscribe);
   }
 
@@ -112,6 +131,7 @@ export function createLocationController(
         stopTracking();
       };
     },
+    reportFailure,
     retry() {
       stores.location.setState({ problem: null, ...UNLOCATED_STATE });
       restartTracking();

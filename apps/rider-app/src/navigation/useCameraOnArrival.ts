@@ -1,5 +1,5 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 
 import { useAppStore, useRuntime } from '../runtime/runtime.hooks';
 import type { AppStackParams } from './navigation.types';
@@ -9,21 +9,23 @@ const MAX_OVERDUE_MS = 120_000;
 
 /** Opens the camera once a bus, when it is arriving and the rider has turned the setting on. */
 export function useCameraOnArrival(navigation: NavigationContainerRef<AppStackParams>): void {
-  const { busRecognizer } = useRuntime().services;
+  const { services, stores } = useRuntime();
+  const { busRecognizer } = services;
   const watch = useAppStore('watch', (state) => state.watch);
   const isEnabled = useAppStore('settings', (settings) => settings.openCameraOnArrival);
   const canOpen = useAppStore(
     'device',
     ({ isForeground, permissions }) => isForeground && permissions.camera === 'granted',
   );
-  const handledWatchId = useRef<string | null>(null);
 
   useEffect(() => {
     if (!isEnabled || !canOpen || !busRecognizer || !navigation.isReady()) return;
-    if (watch?.state !== 'arriving' || !watch.trip || handledWatchId.current === watch.id) return;
+    if (watch?.state !== 'arriving' || !watch.trip) return;
+    if (stores.watch.getState().cameraOpenedWatchId === watch.id) return;
     if (Date.now() - Date.parse(watch.trip.expectedAt) > MAX_OVERDUE_MS) return;
-    handledWatchId.current = watch.id;
+    // In the store, so that the recovery from a render error does not open the camera again.
+    stores.watch.setState({ cameraOpenedWatchId: watch.id });
     // A rider who is showing the driver the number must not lose it.
     if (navigation.getCurrentRoute()?.name !== 'RouteSign') navigation.navigate('Recognition');
-  }, [busRecognizer, canOpen, isEnabled, navigation, watch]);
+  }, [busRecognizer, canOpen, isEnabled, navigation, stores, watch]);
 }

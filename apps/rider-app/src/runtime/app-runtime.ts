@@ -20,6 +20,7 @@ export interface AppRuntime extends ControllerContext {
   watchController: WatchController;
   /** Retries the reads and writes that failed. */
   synchronizeStorage(): Promise<void>;
+  overwriteRiderData(): void;
   /** Loads the stored records, then starts the controllers. */
   start(): Unsubscribe;
 }
@@ -52,7 +53,10 @@ export function createAppRuntime(services: AppServices): AppRuntime {
         predicate: ({ state }) => state.status === 'error',
       });
     }
-    if (device.isForeground !== previous.isForeground) void persistence.synchronize();
+    if (device.isForeground === previous.isForeground) return;
+    // In a pocket, a sample of the match pattern would be taken for a match.
+    announcer.cancel('sample');
+    void persistence.synchronize();
   }
 
   function start() {
@@ -87,6 +91,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     locationController,
     watchController,
     synchronizeStorage: persistence.synchronize,
+    overwriteRiderData: persistence.overwriteRiderData,
     start,
   };
 }

@@ -1,7 +1,7 @@
-import type { ControllerContext } from './controller-context';
+import type { AppRuntime } from './app-runtime';
 
 /** Removes favourites, notes and history, including the cached traces of stops not in use. */
-export function clearRiderData({ stores, queryClient }: ControllerContext): void {
+export function clearRiderData({ stores, queryClient, overwriteRiderData }: AppRuntime): void {
   stores.favourites.setState({ favourites: [] });
   stores.stopNotes.setState({ notes: [] });
   stores.recognitions.setState({ recognitions: [] });
@@ -13,4 +13,5 @@ export function clearRiderData({ stores, queryClient }: ControllerContext): void
     fetchStatus: 'idle',
     predicate: ({ queryKey }) => !stopIdsInUse.includes(queryKey[1]),
   });
+  overwriteRiderData();
 }

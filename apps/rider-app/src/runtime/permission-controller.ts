@@ -24,19 +24,19 @@ export function createPermissionController(
     store.setState({ permissions: { ...permissions, [kind]: status } });
   }
 
-  async function updateStatus(kind: PermissionKind, query: Promise<PermissionStatus>) {
-    setStatus(kind, await query.catch(() => 'denied' as const));
+  /** A status that cannot be read keeps its last value. */
+  async function refreshStatus(kind: PermissionKind) {
+    const status = await service.getStatus(kind).catch(() => null);
+    if (status) setStatus(kind, status);
   }
 
   return {
     async refreshStatuses() {
-      await Promise.all(
-        PERMISSION_KINDS.map((kind) => updateStatus(kind, service.getStatus(kind))),
-      );
+      await Promise.all(PERMISSION_KINDS.map(refreshStatus));
     },
     async request(kind) {
       if (store.getState().permissions[kind] === 'undetermined') {
-        await updateStatus(kind, service.request(kind));
+        setStatus(kind, await service.request(kind).catch(() => 'denied' as const));
       }
       return store.getState().permissions[kind];
     },

@@ -18,8 +18,13 @@ export const STORAGE_FAILURE_TEXT = 'Changes are not being saved';
 const CACHED_ARRIVALS_STOP_COUNT = 3;
 const CACHED_ROUTES_STOP_COUNT = 20;
 
-/** Returns one persister for everything that the app stores. */
-export function createPersistence(context: ControllerContext): RecordPersister {
+/** Keeps everything that the app stores in step with memory. */
+export interface Persistence extends Pick<RecordPersister, 'synchronize' | 'start'> {
+  /** Overwrites the keys that "Clear" empties, so that a later read cannot restore them. */
+  overwriteRiderData(): void;
+}
+
+export function createPersistence(context: ControllerContext): Persistence {
   const { services, stores, queryClient, announcer } = context;
   const failedKeys = new Set<string>();
 
@@ -36,19 +41,25 @@ export function createPersistence(context: ControllerContext): RecordPersister {
     return createRecordPersister(services.storage, binding, recordResult);
   }
 
-  const persisters = [
-    persist(bindSettings(stores.settings)),
+  const riderDataPersisters = [
     persist(bindFavourites(stores.favourites)),
     persist(bindStopNotes(stores.stopNotes)),
     persist(bindRecognitions(stores.recognitions)),
-    persist(bindCurrentStop(stores.currentStop)),
-    persist(bindWatch(stores.watch)),
     persist(bindFeedCache(queryClient, 'arrivals', stopArrivalsSchema, CACHED_ARRIVALS_STOP_COUNT)),
     persist(bindFeedCache(queryClient, 'routes', routeListSchema, CACHED_ROUTES_STOP_COUNT)),
   ];
+  const persisters = [
+    persist(bindSettings(stores.settings)),
+    persist(bindCurrentStop(stores.currentStop)),
+    persist(bindWatch(stores.watch)),
+    ...riderDataPersisters,
+  ];
 
   return {
+    overwriteRiderData: () =>
+      riderDataPersisters.forEach((persister) => void persister.overwrite()),
     async synchronize() {
+      await Promise.all(persisters.map((persister) => persister.read()));
       await Promise.all(persisters.map((persister) => persister.synchronize()));
     },
     start() {

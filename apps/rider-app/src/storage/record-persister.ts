@@ -14,8 +14,12 @@ export interface RecordBinding<Value> {
 }
 
 export interface RecordPersister {
+  /** Restores the key's records if it has not been read. `synchronize` reports a failure. */
+  read(): Promise<void>;
   /** Reads the key if it has not been read, then writes it if it differs. Never rejects. */
   synchronize(): Promise<void>;
+  /** Writes what is in memory, discarding any stored records that could not be read. */
+  overwrite(): Promise<void>;
   /** Synchronizes after each change in memory. */
   start(): Unsubscribe;
 }
@@ -26,19 +30,21 @@ export function createRecordPersister<Value>(
   binding: RecordBinding<Value>,
   onResult: (key: string, hasFailed: boolean) => void,
 ): RecordPersister {
-  /** The serialized records that storage holds. Null until the key has been read. */
+  let needsRead = true;
+  /** The serialized records that storage holds. Null while that is unknown. */
   let storedText: string | null = null;
   let lastOperation = Promise.resolve();
 
-  async function readRecords(): Promise<string> {
-    const text = (await storage.getItem(binding.key)) ?? '';
-    binding.restoreRecords(parseRecords(text, binding.schema));
-    return text;
+  async function readRecords() {
+    if (!needsRead) return;
+    storedText = (await storage.getItem(binding.key)) ?? '';
+    needsRead = false;
+    binding.restoreRecords(parseRecords(storedText, binding.schema));
   }
 
   async function readAndWrite() {
     try {
-      storedText ??= await readRecords();
+      await readRecords();
       const text = serializeRecords(binding.getRecords());
       if (text !== storedText) await storage.setItem(binding.key, text);
       storedText = text;
@@ -48,10 +54,19 @@ export function createRecordPersister<Value>(
     }
   }
 
-  function synchronize() {
-    lastOperation = lastOperation.then(readAndWrite);
+  function enqueueOperation(operation: () => Promise<void>) {
+    lastOperation = lastOperation.then(operation);
     return lastOperation;
   }
 
-  return { synchronize, start: () => binding.subscribe(() => void synchronize()) };
+  const synchronize = () => enqueueOperation(readAndWrite);
+  return {
+    read: () => enqueueOperation(() => readRecords().catch(() => undefined)),
+    synchronize,
+    overwrite() {
+      needsRead = false;
+      return synchronize();
+    },
+    start: () => binding.subscribe(() => void synchronize()),
+  };
 }

@@ -10,13 +10,21 @@ export interface WatchStoreState {
   watch: Watch | null;
   /** True when the watch would stop with the screen locked. Not stored. */
   requiresForeground: boolean;
+  /** The id of the last watch whose arrival opened the camera. Not stored. */
+  cameraOpenedWatchId: string | null;
 }
 
 export function createWatchStore(): StoreApi<WatchStoreState> {
-  return createStore<WatchStoreState>(() => ({ watch: null, requiresForeground: false }));
+  return createStore<WatchStoreState>(() => ({
+    watch: null,
+    requiresForeground: false,
+    cameraOpenedWatchId: null,
+  }));
 }
 
 export function bindWatch(store: StoreApi<WatchStoreState>): RecordBinding<Watch> {
+  /** A watch of this launch has replaced the stored one, even if it has ended since. */
+  let hasNewerWatch = false;
   return {
     key: 'buscue:watch',
     schema: watchSchema,
@@ -25,9 +33,13 @@ export function bindWatch(store: StoreApi<WatchStoreState>): RecordBinding<Watch
       return watch ? [watch] : [];
     },
     restoreRecords([stored]) {
-      if (!stored || isWatchExpired(stored, Date.now())) return;
-      store.setState(({ watch }) => ({ watch: watch ?? stored }));
+      if (!stored || hasNewerWatch || isWatchExpired(stored, Date.now())) return;
+      store.setState({ watch: stored });
     },
-    subscribe: store.subscribe,
+    subscribe: (listener) =>
+      store.subscribe(({ watch }) => {
+        hasNewerWatch ||= watch !== null;
+        listener();
+      }),
   };
 }

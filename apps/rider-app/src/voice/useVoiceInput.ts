@@ -26,6 +26,8 @@ export interface VoiceInput {
 
 interface VoiceAttempt {
   abortController: AbortController;
+  /** False during the system's prompt, which hides the app on Android. */
+  hasPermission: boolean;
   recording: Recording | null;
 }
 
@@ -38,11 +40,17 @@ export function useVoiceInput(onTranscript: (transcript: string) => boolean): Vo
   const [status, setStatus] = useState<VoiceStatus>('idle');
   const attemptRef = useRef<VoiceAttempt | null>(null);
 
+  // The screen's data can load between the tap and the transcript.
+  const onTranscriptRef = useRef(onTranscript);
+  useEffect(() => {
+    onTranscriptRef.current = onTranscript;
+  });
+
   // The microphone never stays on behind another screen or app.
   useEffect(() => {
     if (!isVisible) return;
     return () => {
-      if (attemptRef.current?.recording) abortAttempt(attemptRef.current);
+      if (attemptRef.current?.hasPermission) abortAttempt(attemptRef.current);
     };
   }, [isVisible]);
   useEffect(() => () => abortAttempt(attemptRef.current), []);
@@ -52,6 +60,7 @@ export function useVoiceInput(onTranscript: (transcript: string) => boolean): Vo
     if (!speechToText || (await permissionController.request('microphone')) !== 'granted') {
       return 'idle';
     }
+    attempt.hasPermission = true;
     announcer.cancel('screen', 'notice', 'status');
     // What remains is about the rider's bus. It is not cut off, and must not be recorded.
     await announcer.waitUntilIdle();
@@ -64,11 +73,15 @@ export function useVoiceInput(onTranscript: (transcript: string) => boolean): Vo
     setStatus('transcribing');
     const transcript = await speechToText.transcribe(clip, { signal }).catch(() => null);
     if (transcript === null || signal.aborted) return 'transcription-failed';
-    return onTranscript(transcript) ? 'idle' : 'nothing-heard';
+    return onTranscriptRef.current(transcript) ? 'idle' : 'nothing-heard';
   }
 
   async function runAttempt() {
-    const attempt: VoiceAttempt = { abortController: new AbortController(), recording: null };
+    const attempt: VoiceAttempt = {
+      abortController: new AbortController(),
+      hasPermission: false,
+      recording: null,
+    };
     attemptRef.current = attempt;
     const result = await recordAndTranscribe(attempt).catch(() => 'recording-failed' as const);
     await attempt.recording?.dispose();

@@ -1,4 +1,4 @@
-import { getFeedState } from '@buscue/api-client/queries';
+import { applyConnectionState, getFeedState } from '@buscue/api-client/queries';
 import {
   buildRecognitionReport,
   createWatch,
@@ -84,7 +84,8 @@ export function createWatchController(context: ControllerContext): WatchControll
   function repeatStatus() {
     const watch = getWatch();
     if (!watch) return;
-    const text = describeWatchStatus(watch, readFeed(watch), Date.now());
+    const feed = applyConnectionState(readFeed(watch), stores.device.getState().isConnected);
+    const text = describeWatchStatus(watch, feed, Date.now());
     announcer.enqueue({ kind: 'status', text });
   }
 
@@ -98,6 +99,9 @@ export function createWatchController(context: ControllerContext): WatchControll
     stores.watch.setState({
       watch: createWatch(createUuid(), { ...stop, distanceM: null }, route, Date.now()),
     });
+    // A rider who stands still may get no further fix at the stop.
+    const { fix } = stores.location.getState();
+    if (fix) dispatch({ type: 'location', fix });
     if (getWatch()?.feedStatus === 'pending') {
       announcer.enqueue({ kind: 'screen', text: `Checking ${formatSpokenRouteCode(route.code)}` });
     }

@@ -4,6 +4,8 @@ import type { Unsubscribe } from '../device/device.types';
 import type { ControllerContext } from '../runtime/controller-context';
 
 const TICK_INTERVAL_MS = 1_000;
+/** The task can deliver a cached fix, or repeat its last one. */
+const MAX_FIX_AGE_MS = 30_000;
 
 export const KEEP_OPEN_TEXT =
   'Keep BusCue open. It cannot announce your bus with the screen locked';
@@ -22,9 +24,16 @@ export function startWatchScheduler(
 
   /** Android runs timers in the background only until this promise settles. */
   async function handleBackgroundTick(fix: LocationFix) {
-    ticker.reportFix(fix);
+    if (Date.now() - fix.timestampMs <= MAX_FIX_AGE_MS) ticker.reportFix(fix);
     await ticker.refreshArrivals();
     await announcer.waitUntilIdle();
+  }
+
+  function setRequiresForeground(requiresForeground: boolean) {
+    const current = stores.watch.getState();
+    if (!current.watch || current.requiresForeground === requiresForeground) return;
+    if (requiresForeground) announcer.enqueue({ kind: 'alert', text: KEEP_OPEN_TEXT });
+    stores.watch.setState({ requiresForeground });
   }
 
   async function startBackgroundTask() {
@@ -36,12 +45,14 @@ export function startWatchScheduler(
       notificationBody: watch.stop.name,
       onTick: handleBackgroundTick,
     });
-    const current = stores.watch.getState();
-    if (!current.watch) return;
-    if (!isRunning && !current.requiresForeground) {
-      announcer.enqueue({ kind: 'alert', text: KEEP_OPEN_TEXT });
-    }
-    stores.watch.setState({ requiresForeground: !isRunning });
+    setRequiresForeground(!isRunning);
+  }
+
+  /** Switching location off need not fail a subscription, and leaves the task without ticks. */
+  async function checkLocationAvailability() {
+    if (!stores.watch.getState().watch) return;
+    const availability = await services.location.getAvailability().catch(() => null);
+    if (availability === 'off') setRequiresForeground(true);
   }
 
   async function stopBackgroundTask() {
@@ -65,12 +76,18 @@ export function startWatchScheduler(
     const hasReturned = device.isForeground && !previous.isForeground;
     const hasPermissionChanged = device.permissions.location !== previous.permissions.location;
     if (hasReturned || hasPermissionChanged) synchronizeWithWatch();
+    if (!device.isForeground && previous.isForeground) void checkLocationAvailability();
+  });
+  // Location can be switched off and on without the app leaving the foreground.
+  const unsubscribeLocation = stores.location.subscribe(({ problem }, previous) => {
+    if (problem !== previous.problem) void startBackgroundTask();
   });
   synchronizeWithWatch();
 
   return () => {
     unsubscribeWatch();
     unsubscribeDevice();
+    unsubscribeLocation();
     clearInterval(interval);
     void services.backgroundTask.stop();
   };

@@ -33,7 +33,7 @@ export function useStopGuidance(stop: Stop, note: string | null): GuidanceState 
         latestFix = fix;
         updateGuidance(fix, latestHeading);
       },
-      locationController.retry,
+      locationController.reportFailure,
     );
     const unsubscribeHeading = services.location.watchHeading((heading) => {
       latestHeading = heading;
@@ -43,6 +43,10 @@ export function useStopGuidance(stop: Stop, note: string | null): GuidanceState 
       unsubscribePosition();
       unsubscribeHeading();
       announcer.cancel('hint');
+      // The rider may have moved by the time that the screen is visible again.
+      const { hasStatedStraightLine } = stateRef.current;
+      stateRef.current = { ...INITIAL_GUIDANCE_STATE, hasStatedStraightLine };
+      setState(stateRef.current);
     };
   }, [announcer, isVisible, locationController, services]);
 
