@@ -4,13 +4,7 @@ import type { FakeServices } from '@buscue/dev/fakes/fake-services';
 import { storeStopNote } from '@buscue/dev/fakes/stored-data';
 import { screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  changeEnvironment,
-  pressButton,
-  readStoredRecords,
-  typeText,
-} from '../support/app-driver';
+import { changeEnvironment, pressButton, readStoredRecords, typeText } from '../support/app-driver';
 import { openScreen, type Arrange } from '../support/journeys';
 import { findUtterances, getHeading } from '../support/output';
 import {
@@ -28,13 +22,13 @@ async function openGuidance(arrange?: Arrange) {
     phone.location.heading.set({ headingDeg: 90, isReliable: true });
     arrange?.(phone);
   });
-  await advanceTime(10_000);
+  await skipTime(10_000);
   return fakes;
 }
 
 async function walkTo(fakes: FakeServices, northM: number, eastM: number, accuracyM = 5) {
   await moveRider(fakes, northM, eastM, { accuracyM });
-  await advanceTime(10_000);
+  await skipTime(10_000);
 }
 
 describe('Guide me', () => {

@@ -12,7 +12,7 @@ import {
   openHome,
   openScreen,
   openWatch,
-  scheduleBus,
+  scriptCountdown,
   SPEECH_DURATION_MS,
   type Arrange,
 } from '../support/journeys';
@@ -27,14 +27,14 @@ async function adjustStepper(label: string, actionName: 'increment' | 'decrement
 /** Changes settings on their screen, then watches a 720 from 6 minutes until it is arriving. */
 async function waitForBusAfter(changeSettings: () => Promise<void>, arrange?: Arrange) {
   const fakes = await openScreen('Settings', (phone) => {
-    scheduleBus(phone, 6);
+    scriptCountdown(phone, 6, 5, 3, 2, 1);
     arrange?.(phone);
   });
   await changeSettings();
   await pressButton('Back');
   clearOutput(fakes);
   await pressButton(/^Bus 720/);
-  await skipTime(330_000);
+  await skipTime(125_000);
   return fakes;
 }
 

@@ -12,7 +12,13 @@ import {
   readStoredRecords,
   restartApp,
 } from '../support/app-driver';
-import { openHome, openScreen, openWatch, startRuntime } from '../support/journeys';
+import {
+  openHome,
+  openScreen,
+  openWatch,
+  scriptCountdown,
+  startRuntime,
+} from '../support/journeys';
 import { findUtterances, listButtonLabels } from '../support/output';
 import { changeInAnotherApp, skipTime } from '../support/phone-actions';
 import VERSION_1_RECORDS from './fixtures/stored-data-v1.json';
@@ -35,7 +41,7 @@ describe('full storage', () => {
   it('is shown, and said once', async () => {
     const fakes = await saveFavouriteToFullStorage();
 
-    await skipTime(2 * MINUTE_MS);
+    await skipTime(MINUTE_MS);
 
     expect(screen.getByText(STORAGE_FAILURE)).toBeOnTheScreen();
     expect(findUtterances(fakes, STORAGE_FAILURE)).toHaveLength(1);
@@ -60,9 +66,12 @@ describe('full storage', () => {
   });
 
   it('does not silence a watch', async () => {
-    const fakes = await openWatch(({ storage }) => (storage.isFull = true));
+    const fakes = await openWatch((phone) => {
+      scriptCountdown(phone, 4, 1);
+      phone.storage.isFull = true;
+    });
 
-    await skipTime(4 * MINUTE_MS);
+    await skipTime(30_000);
 
     expect(fakes.speech.utterances).toContain('Bus 720 is arriving');
   });

@@ -44,7 +44,7 @@ describe('polling', () => {
     await leaveHome(fakes);
     const requestCounts = { ...fakes.arrivalSource.requestCounts };
 
-    await skipTime(5 * MINUTE_MS);
+    await skipTime(2 * MINUTE_MS);
 
     expect(fakes.arrivalSource.requestCounts).toEqual(requestCounts);
   });
@@ -84,11 +84,11 @@ describe('a failing feed', () => {
 
   it('is announced once, and so is its recovery', async () => {
     const { fakes } = await openRecordedWatch(failWith('server'));
-    await skipTime(5 * MINUTE_MS);
-    expect(screen.getByText('Updated 5 min ago, offline')).toBeOnTheScreen();
+    await skipTime(2 * MINUTE_MS);
+    expect(screen.getByText('Updated 2 min ago, offline')).toBeOnTheScreen();
 
     fakes.arrivalSource.failure = null;
-    await skipTime(2 * MINUTE_MS);
+    await skipTime(MINUTE_MS);
 
     expect(fakes.speech.utterances).toEqual([
       expect.stringMatching(OUTAGE),
@@ -115,10 +115,10 @@ describe('a failing feed', () => {
   });
 
   it('fires no threshold from stale data', async () => {
-    const fakes = await openWatch((phone) => scheduleBus(phone, 8));
+    const fakes = await openWatch((phone) => scheduleBus(phone, 7));
     fakes.arrivalSource.failure = 'server';
 
-    await skipTime(9 * MINUTE_MS);
+    await skipTime(2.5 * MINUTE_MS);
 
     expect(fakes.speech.utterances).toEqual([expect.stringMatching(OUTAGE)]);
     expect(fakes.haptics.patterns).toEqual([]);

@@ -27,6 +27,11 @@ export function scheduleBus({ arrivalSource }: FakeServices, minutes: number): v
   ];
 }
 
+/** Scripts one live 720 that is `minutes[n]` away in response n. The last value repeats. */
+export function scriptCountdown({ arrivalSource }: FakeServices, ...minutes: number[]): void {
+  arrivalSource.script = minutes.map((value) => [{ minutes: value }]);
+}
+
 export async function openHome(arrange?: Arrange): Promise<FakeServices> {
   const fakes = await arrangeFakes(arrange);
   await launchApp(fakes);
