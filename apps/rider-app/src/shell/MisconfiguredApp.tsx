@@ -1,5 +1,5 @@
 import type { ConfigProblem } from '@buscue/api-client';
-import { HeroMessage, NoticeBanner, ScreenLayout } from '@buscue/ui';
+import { ContentCard, HeroMessage, ScaledText, ScreenLayout } from '@buscue/ui';
 
 import { AppShell } from './AppShell';
 
@@ -18,13 +18,10 @@ export function MisconfiguredApp({ problems }: MisconfiguredAppProps) {
           description="This copy cannot reach a bus service. Pass the details below to whoever gave you the app."
         />
         {problems.map(({ setting, message }) => (
-          <NoticeBanner
-            key={setting}
-            tone="failure"
-            icon="alert"
-            text={setting}
-            detail={message.replace(setting, 'It')}
-          />
+          <ContentCard key={setting} accessible aria-label={message}>
+            <ScaledText variant="supportingBold">{setting}</ScaledText>
+            <ScaledText>{message.replace(setting, 'It')}</ScaledText>
+          </ContentCard>
         ))}
       </ScreenLayout>
     </AppShell>

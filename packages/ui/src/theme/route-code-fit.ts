@@ -2,6 +2,8 @@ import { measureWidthEm } from './text-width';
 import { TEXT_VARIANTS } from './typography';
 
 export const ROUTE_CODE_LINE_HEIGHT = 1.15;
+/** From the face's ascent to its descent, in ems. */
+const FACE_HEIGHT_EM = 1.3;
 
 /** Returns the width of the longest line, and the line count, when `code` takes one or two lines. */
 function measureLines(code: string): { widthEm: number; lineCount: number } {
@@ -35,7 +37,7 @@ const MIN_SIDEWAYS_GAIN = 1.2;
 
 /** Returns the largest way to draw `code` in a box of `width` by `height`. */
 export function fitRouteSign(code: string, width: number, height: number): RouteSignFit {
-  const heightEm = measureLines(code).lineCount * ROUTE_CODE_LINE_HEIGHT;
+  const heightEm = FACE_HEIGHT_EM + (measureLines(code).lineCount - 1) * ROUTE_CODE_LINE_HEIGHT;
   const uprightSize = fitRouteCodeSize(code, width, height / heightEm);
   const sidewaysSize = fitRouteCodeSize(code, height, width / heightEm);
   const isSideways = sidewaysSize >= uprightSize * MIN_SIDEWAYS_GAIN;

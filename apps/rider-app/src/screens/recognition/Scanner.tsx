@@ -3,6 +3,7 @@ import type { BusRecognizer } from '@buscue/types';
 import { NoticeBanner, RADIUS, ScreenLayout, useTheme } from '@buscue/ui';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CaptionBanner } from '../../components/CaptionBanner';
 import { MatchActions } from '../../components/MatchActions';
@@ -36,6 +37,7 @@ export function Scanner({ recognizer, onCameraFailure }: ScannerProps) {
   const { palette, isStacked } = useTheme();
   const watch = useAppStore('watch', (state) => state.watch);
   const { scan, hasMatch, isCameraOn, handleCameraReady } = useScanner(recognizer, onCameraFailure);
+  const { top } = useSafeAreaInsets();
   const exitScreen = useScreenExit();
   useKeepAwake();
   useScreenAnnouncement(OPENING_TEXT);
@@ -44,6 +46,7 @@ export function Scanner({ recognizer, onCameraFailure }: ScannerProps) {
   const background = (
     <View style={[styles.fill, { backgroundColor: overlay.background }]}>
       {isCameraOn && <Preview onReady={handleCameraReady} onError={onCameraFailure} />}
+      <View style={[styles.statusBarScrim, { height: top, backgroundColor: palette.backdrop }]} />
     </View>
   );
   // At large text sizes the result needs the whole screen.
@@ -74,6 +77,8 @@ export function Scanner({ recognizer, onCameraFailure }: ScannerProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // The status bar's white icons would vanish against a bright sky.
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0 },
   centered: { flexGrow: 1, justifyContent: 'center' },
   guideFrame: { flexGrow: 1, minHeight: 120, borderRadius: RADIUS.card, borderWidth: 4 },
 });
