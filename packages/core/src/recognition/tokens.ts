@@ -36,6 +36,9 @@ const LOWER_CASE_WORD_END = /(\p{Ll}{2}[abd-hjmnqrt])(\p{Lu}?\d)/gu;
 /** The room that part of another character needs in order to be detected. */
 const SIDE_MARGIN = { textHeights: 0.3, maxViewWidths: 0.03 };
 
+/** Selection compares every pair of lines. A timetable's small print would stall the phone. */
+const MAX_LINES_PER_VIEW = 100;
+
 /** OCR drops spaces. Letter case shows where they were, and `路` only means "route". */
 function restoreSpaces(text: string): string {
   return text
@@ -88,11 +91,20 @@ function tokenizeLine(view: View, line: TextLine, viewIndex: number): TokenizedL
   return { ...wholeLine, tokens };
 }
 
+function keepTallestLines(lines: TokenizedLine[]): TokenizedLine[] {
+  if (lines.length <= MAX_LINES_PER_VIEW) return lines;
+  return [...lines]
+    .sort((first, second) => second.box.height - first.box.height)
+    .slice(0, MAX_LINES_PER_VIEW);
+}
+
 /** Returns the lines of all views in frame coordinates. Text seen in two views appears twice. */
 export function tokenizeViews(views: readonly View[]): TokenizedLine[] {
   return views.flatMap((view, viewIndex) =>
-    view.lines
-      .filter((line) => line.text.trim() !== '')
-      .map((line) => tokenizeLine(view, line, viewIndex)),
+    keepTallestLines(
+      view.lines
+        .filter((line) => line.text.trim() !== '')
+        .map((line) => tokenizeLine(view, line, viewIndex)),
+    ),
   );
 }

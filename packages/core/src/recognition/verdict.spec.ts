@@ -124,6 +124,15 @@ describe('selectRouteCodes', () => {
     expect(selectRouteCodes(buildViews([]), ['720'])).toEqual({ code: null, confidence: 0 });
   });
 
+  it('finds a bus after thousands of lines of small print', () => {
+    const smallPrint = Array.from({ length: 5000 }, () =>
+      buildLine('14', { top: 1100, height: 8 }),
+    );
+    const views = buildViews([...smallPrint, buildLine('720'), DESTINATION]);
+
+    expect(getReportedCodes(views)).toEqual(['720']);
+  });
+
   it('keeps doubtful evidence in the "Possibly" band at a perfect score', () => {
     const { confidence } = selectRouteCodes(buildSignViews(['14', 1]), ['14']);
 
