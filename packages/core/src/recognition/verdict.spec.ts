@@ -126,7 +126,7 @@ describe('selectRouteCodes', () => {
 
   it('finds a bus after thousands of lines of small print', () => {
     const smallPrint = Array.from({ length: 5000 }, () =>
-      buildLine('14', { top: 1100, height: 8 }),
+      buildLine('12:45', { top: 1100, height: 8 }),
     );
     const views = buildViews([...smallPrint, buildLine('720'), DESTINATION]);
 
