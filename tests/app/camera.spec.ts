@@ -244,6 +244,7 @@ describe('the route codes that the recognizer gets', () => {
     expect(fakes.busRecognizer.lastOptions).toEqual({
       signal: expect.anything(),
       stopRouteCodes: TOWN_ROUTES.map(({ code }) => code),
+      stopDestinations: TOWN_ROUTES.map(({ destination }) => destination),
     });
   });
 

@@ -109,7 +109,7 @@ describe('the PaddleX adapter in a scan', () => {
       const stopScan = startScanSession(runtime, {
         recognizer,
         captureFrame: async () => ({ jpegBase64: 'AAAA', exposureValue: null }),
-        getStopRouteCodes: () => ['720'],
+        getStopSignage: () => ({ stopRouteCodes: ['720'], stopDestinations: [] }),
         onChange: jest.fn(),
         onCameraFailure: jest.fn(),
       });

@@ -97,7 +97,7 @@ export function startFakeScan(runtime: AppRuntime, { busRecognizer, camera }: Fa
   return startScanSession(runtime, {
     recognizer: busRecognizer,
     captureFrame: async () => camera.frame,
-    getStopRouteCodes: () => [],
+    getStopSignage: () => ({ stopRouteCodes: [], stopDestinations: [] }),
     onChange: () => undefined,
     onCameraFailure: () => undefined,
   });

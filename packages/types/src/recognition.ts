@@ -14,10 +14,13 @@ export interface RecognitionResult {
   otherDetections?: Detection[];
 }
 
-export interface RecognizeOptions extends RequestOptions {
-  /** The codes of all routes at the rider's stop. Omitted or empty when no stop is known. */
-  stopRouteCodes?: readonly string[];
+/** What the buses at the rider's stop can display. Both lists are empty when no stop is known. */
+export interface StopSignage {
+  stopRouteCodes: readonly string[];
+  stopDestinations: readonly string[];
 }
+
+export interface RecognizeOptions extends RequestOptions, Partial<StopSignage> {}
 
 /** It is never told which route is watched, so it cannot favour it. */
 export interface BusRecognizer {

@@ -225,3 +225,19 @@ describe("the caller's abort signal", () => {
     await expect(result).rejects.toMatchObject({ kind: 'aborted' });
   });
 });
+
+describe('a code that is joined to its destination', () => {
+  it.each([
+    ['matches with', ['Central Station'], true],
+    ['does not match without', [], false],
+  ])("%s the stop's destinations", async (_description, stopDestinations, isMatch) => {
+    const frameResponse = buildOcrResponse([['720CENTRAL', 220, 300, 560, 350]]);
+    const { recognizer } = await startRecognizer(
+      respondInOrder(respondWithJson(frameResponse), respondWithNoText),
+    );
+
+    const { confidence } = await recognizer.recognize(FRAME, { ...OPTIONS, stopDestinations });
+
+    expect(confidence >= MATCH_CONFIDENCE).toBe(isMatch);
+  });
+});

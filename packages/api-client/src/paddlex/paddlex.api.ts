@@ -1,5 +1,11 @@
-import { createFrameView, planCloseUp, selectRouteCodes, type View } from '@buscue/core';
-import type { BusRecognizer, CropImage } from '@buscue/types';
+import {
+  createFrameView,
+  planCloseUp,
+  restoreDestinationSpaces,
+  selectRouteCodes,
+  type View,
+} from '@buscue/core';
+import type { BusRecognizer, CropImage, StopSignage } from '@buscue/types';
 
 import { requestJson, runWithDeadline } from '../http';
 import { getTextLines, ocrResponseSchema } from './paddlex.schema';
@@ -42,23 +48,28 @@ export function createPaddlexRecognizer({
 }: PaddlexRecognizerOptions): BusRecognizer {
   const url = `${baseUrl.replace(/\/+$/, '')}/ocr`;
 
-  function requestOcr(file: string, signal: AbortSignal) {
+  async function readImage(file: string, { stopDestinations }: StopSignage, signal: AbortSignal) {
     const data = { ...OCR_PARAMETERS, file };
-    return requestJson({ method: 'POST', url, data, timeoutMs, signal }, ocrResponseSchema);
+    const response = await requestJson(
+      { method: 'POST', url, data, timeoutMs, signal },
+      ocrResponseSchema,
+    );
+    const lines = restoreDestinationSpaces(getTextLines(response), stopDestinations);
+    return { size: response.result.dataInfo, lines };
   }
 
-  async function readViews(frame: string, stopRouteCodes: readonly string[], signal: AbortSignal) {
+  async function readViews(frame: string, signage: StopSignage, signal: AbortSignal) {
     const startedAtMs = Date.now();
-    const response = await requestOcr(frame, signal);
-    const views: View[] = [createFrameView(response.result.dataInfo, getTextLines(response))];
+    const { size, lines } = await readImage(frame, signage, signal);
+    const views: View[] = [createFrameView(size, lines)];
 
     // An abandoned request still occupies the server, so none starts in the deadline's last third.
     while (!signal.aborted && Date.now() - startedAtMs < (timeoutMs * 2) / 3) {
-      const crop = planCloseUp(views, stopRouteCodes);
+      const crop = planCloseUp(views, signage.stopRouteCodes);
       if (!crop) break;
       try {
         const image = await rejectOnAbort(cropImage(frame, crop.region, crop.outputSize), signal);
-        views.push({ ...crop, lines: getTextLines(await requestOcr(image, signal)) });
+        views.push({ ...crop, lines: (await readImage(image, signage, signal)).lines });
       } catch {
         // The frame was read, so the service is available. Unconfirmed readings stay doubtful.
         break;
@@ -68,10 +79,11 @@ export function createPaddlexRecognizer({
   }
 
   return {
-    recognize(jpegBase64, { stopRouteCodes = [], signal } = {}) {
+    recognize(jpegBase64, { stopRouteCodes = [], stopDestinations = [], signal } = {}) {
+      const signage = { stopRouteCodes, stopDestinations };
       const frame = jpegBase64.replace(/^data:[^,]*,/, '');
       return runWithDeadline({ timeoutMs, signal }, async (deadlineSignal) =>
-        selectRouteCodes(await readViews(frame, stopRouteCodes, deadlineSignal), stopRouteCodes),
+        selectRouteCodes(await readViews(frame, signage, deadlineSignal), stopRouteCodes),
       );
     },
   };

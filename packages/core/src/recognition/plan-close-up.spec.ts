@@ -125,3 +125,14 @@ describe('planCloseUp', () => {
     );
   });
 });
+
+describe('a code that has run into the start of its destination', () => {
+  it('gets a close-up stretched over three times, at which the detector splits the line', () => {
+    const stretches = planEmptyCloseUps([buildLine('720CEN', { left: 250 }), PLATE]).map(
+      ({ region, outputSize }) =>
+        outputSize.width / region.width / (outputSize.height / region.height),
+    );
+
+    expect(Math.max(...stretches)).toBeGreaterThan(3);
+  });
+});

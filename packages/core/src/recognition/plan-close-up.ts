@@ -4,13 +4,13 @@ import { classifyPlacement } from './placement';
 import { isRouteCodeReading, type Reading } from './readings';
 import { buildScene, MIN_NUMBER_SCORE, type Scene } from './scene';
 import { findSearchTargets } from './search-targets';
-import { findSightings, type Sighting } from './sightings';
-import { judgeSighting } from './verdict';
+import { findCandidates, type Candidate } from './candidates';
+import { judgeCandidate } from './verdict';
 import type { Crop, View } from './view';
 
-export const MAX_CLOSE_UP_COUNT = 4;
-/** The last close-up is kept for checking what a search found. */
-const MAX_SEARCH_COUNT = MAX_CLOSE_UP_COUNT - 1;
+export const MAX_CLOSE_UP_COUNT = 6;
+/** The last close-ups are kept for checking what a search found. */
+const MAX_SEARCH_COUNT = MAX_CLOSE_UP_COUNT - 2;
 
 /** In text heights: room for a dropped character, and for the start of the destination. */
 const NUMBER_MARGIN = { x: 2.5, y: 1.2 };
@@ -19,26 +19,32 @@ const CHECK_STRETCHES = [DEFAULT_STRETCH, 1];
 /** Unstretched, a single character is read rotated. */
 const SINGLE_CHARACTER_STRETCHES = [DEFAULT_STRETCH, 2.4];
 /** Unstretched, the model reads a space more often. Stretched further, the detector splits at it. */
-const SPLIT_STRETCHES = [1, 2.4];
+const SPLIT_STRETCHES = [1, 2.4, 3.5];
+/** Beyond this stretch the text is scaled down too, or its strokes are too wide to be detected. */
+const FULL_HEIGHT = { maxStretch: 3, reduction: 1.8 };
 
 function getNumberTarget({ box }: Reading, stretch: number): Target {
   const area = expandBox(box, box.height * NUMBER_MARGIN.x, box.height * NUMBER_MARGIN.y);
-  return { area, textHeight: box.height, stretch };
+  const reduction = stretch > FULL_HEIGHT.maxStretch ? FULL_HEIGHT.reduction : 1;
+  return { area, textHeight: box.height * reduction, stretch };
 }
 
-function getCheckTargets({ reading, agreeing }: Sighting): Target[] {
-  const getTargets = (stretches: number[]) =>
-    stretches.map((stretch) => getNumberTarget(reading, stretch));
-  if (agreeing.every((other) => other.isJoined)) return getTargets(SPLIT_STRETCHES);
-  return getTargets(reading.text.length === 1 ? SINGLE_CHARACTER_STRETCHES : CHECK_STRETCHES);
+function getSplitTargets(reading: Reading): Target[] {
+  return SPLIT_STRETCHES.map((stretch) => getNumberTarget(reading, stretch));
+}
+
+function getCheckTargets({ reading, agreeing }: Candidate): Target[] {
+  if (agreeing.every((other) => other.isJoined)) return getSplitTargets(reading);
+  const stretches = reading.text.length === 1 ? SINGLE_CHARACTER_STRETCHES : CHECK_STRETCHES;
+  return stretches.map((stretch) => getNumberTarget(reading, stretch));
 }
 
 /** A second view can reveal a suffix, or confirm a code. It rarely changes an unknown placement. */
-function needsCheck(sighting: Sighting, scene: Scene): boolean {
-  const verdict = judgeSighting(sighting, scene);
+function needsCheck(candidate: Candidate, scene: Scene): boolean {
+  const verdict = judgeCandidate(candidate, scene);
   if (verdict === 'noise') return false;
-  const isDoubtful = verdict === 'possible' && sighting.placement !== 'unknown';
-  return isDoubtful || sighting.agreeing.length === 1;
+  const isDoubtful = verdict === 'possible' && candidate.placement !== 'unknown';
+  return isDoubtful || candidate.agreeing.length === 1;
 }
 
 /** True for `702CA1UA` or `品106`: one of the stop's codes, with no further digit next to it. */
@@ -75,13 +81,15 @@ export function planCloseUp(
   const closeUps = views.slice(1);
   if (scene.lines.length === 0 || closeUps.length >= MAX_CLOSE_UP_COUNT) return null;
 
-  const sightings = findSightings(scene);
-  const targets = sightings
-    .filter((sighting) => needsCheck(sighting, scene))
+  const candidates = findCandidates(scene);
+  const targets = candidates
+    .filter((candidate) => needsCheck(candidate, scene))
     .flatMap(getCheckTargets);
-  if (!sightings.some((sighting) => judgeSighting(sighting, scene) === 'match')) {
+  if (!candidates.some((candidate) => judgeCandidate(candidate, scene) === 'match')) {
     const partialNumbers = scene.readings.filter((reading) => isPartialNumber(reading, scene));
     targets.push(...partialNumbers.map((reading) => getNumberTarget(reading, DEFAULT_STRETCH)));
+    const joinedCodes = partialNumbers.filter(({ text }) => containsStopKey(text, scene.stopKeys));
+    targets.push(...joinedCodes.flatMap(getSplitTargets));
     if (closeUps.length < MAX_SEARCH_COUNT) targets.push(...findSearchTargets(scene));
   }
   const crops = targets.map((target) => createCrop(target, scene.frameSize));

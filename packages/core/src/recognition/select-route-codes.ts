@@ -2,8 +2,8 @@ import type { Detection, RecognitionResult } from '@buscue/types';
 
 import { MATCH_CONFIDENCE, POSSIBLE_CONFIDENCE } from './confidence';
 import { buildScene } from './scene';
-import { findSightings } from './sightings';
-import { judgeSighting } from './verdict';
+import { findCandidates } from './candidates';
+import { judgeCandidate } from './verdict';
 import type { View } from './view';
 
 const BAND_FLOORS = { match: MATCH_CONFIDENCE, possible: POSSIBLE_CONFIDENCE };
@@ -19,10 +19,10 @@ export function selectRouteCodes(
   stopRouteCodes: readonly string[],
 ): RecognitionResult {
   const scene = buildScene(views, stopRouteCodes);
-  const detections = findSightings(scene).flatMap((sighting): Detection[] => {
-    const verdict = judgeSighting(sighting, scene);
+  const detections = findCandidates(scene).flatMap((candidate): Detection[] => {
+    const verdict = judgeCandidate(candidate, scene);
     if (verdict === 'noise') return [];
-    const { stopCode, text, score } = sighting.reading;
+    const { stopCode, text, score } = candidate.reading;
     const confidence = BAND_FLOORS[verdict] + LEGIBILITY_WEIGHT * score;
     return [{ code: stopCode ?? text, confidence }];
   });

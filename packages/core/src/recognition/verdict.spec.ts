@@ -117,6 +117,12 @@ describe('with no stop known', () => {
 
     expect(getReportedCodes(views, [])).toEqual([]);
   });
+
+  it('does not take the digit that ends a destination for a route', () => {
+    const views = buildAgreeingViews(buildLine('Terminus 2'));
+
+    expect(getReportedCodes(views, [])).toEqual(['possibly 2']);
+  });
 });
 
 describe('selectRouteCodes', () => {

@@ -1,7 +1,7 @@
 import { isNear } from './box';
 import { isRouteCodeReading, type Reading } from './readings';
 import { MIN_NUMBER_SCORE, type Scene } from './scene';
-import type { Sighting } from './sightings';
+import type { Candidate } from './candidates';
 
 export type Verdict = 'match' | 'possible' | 'noise';
 
@@ -48,7 +48,7 @@ function isRival(other: Reading, reading: Reading, score: number): boolean {
   return other.score >= score - (isUnlikely ? 0 : RIVAL_SCORE_MARGIN);
 }
 
-function collectEvidence({ reading, agreeing, differing }: Sighting): Evidence {
+function collectEvidence({ reading, agreeing, differing }: Candidate): Evidence {
   const isLegible = (other: Reading) => other.score >= MIN_NUMBER_SCORE && !other.isClipped;
   const whole = agreeing.filter((other) => isLegible(other) && !other.isFragment);
   const withName = differing.filter(
@@ -80,7 +80,12 @@ function hasLikelyVariant({ text, box }: Reading, { stopKeys, lines }: Scene): b
     );
 }
 
-function isClearlyRead({ reading, placement }: Sighting, evidence: Evidence): boolean {
+/** True for the `2` of `Inter 2`, when no route list shows that it is a route. */
+function isDestinationDigit({ text, stopCode, box, lineBox }: Reading): boolean {
+  return stopCode === null && text.length === 1 && box.x > lineBox.x + box.width;
+}
+
+function isClearlyRead({ reading, placement }: Candidate, evidence: Evidence): boolean {
   const { score, viewCount, isDelimited, rivals } = evidence;
   // Without the space, `720ACENTRAL` may be route 720 or 720A.
   if (!isDelimited) return false;
@@ -96,7 +101,7 @@ function isClearlyRead({ reading, placement }: Sighting, evidence: Evidence): bo
   );
 }
 
-function isDismissed({ reading }: Sighting, evidence: Evidence): boolean {
+function isDismissed({ reading }: Candidate, evidence: Evidence): boolean {
   const { score, viewCount, isDelimited, rivals } = evidence;
   const isOutvoted =
     rivals.length - viewCount >= MIN_VOTE_LEAD ||
@@ -109,16 +114,19 @@ function isDismissed({ reading }: Sighting, evidence: Evidence): boolean {
 }
 
 /** A match needs both a clear reading and a placement on a bus. */
-export function judgeSighting(sighting: Sighting, scene: Scene): Verdict {
-  const { reading, placement } = sighting;
+export function judgeCandidate(candidate: Candidate, scene: Scene): Verdict {
+  const { reading, placement } = candidate;
   const isListed = reading.stopCode !== null;
-  const evidence = collectEvidence(sighting);
+  const evidence = collectEvidence(candidate);
   if (scene.stopKeys.length > 0 && !isListed) return 'noise';
   if (placement === 'fixed-sign' || placement === 'bodywork') return 'noise';
-  if (isDismissed(sighting, evidence)) return 'noise';
+  if (isDismissed(candidate, evidence)) return 'noise';
 
   if (placement === 'bus' || (placement === 'distant' && isListed)) {
-    const isMatch = isClearlyRead(sighting, evidence) && !hasLikelyVariant(reading, scene);
+    const isMatch =
+      isClearlyRead(candidate, evidence) &&
+      !hasLikelyVariant(reading, scene) &&
+      !isDestinationDigit(reading);
     return isMatch ? 'match' : 'possible';
   }
   const isWorthMentioning =

@@ -10,7 +10,7 @@ import {
   type RecognitionReport,
   type Sighting,
 } from '@buscue/core';
-import type { BusRecognizer, MotionSample, RecognitionResult } from '@buscue/types';
+import type { BusRecognizer, MotionSample, RecognitionResult, StopSignage } from '@buscue/types';
 import { v4 as createUuid } from 'uuid';
 
 import type { CameraFrame, CaptureFrame, Unsubscribe } from '../../device/device.types';
@@ -39,7 +39,7 @@ export const INITIAL_SCAN_STATE: ScanState = { isUnavailable: false, hint: null,
 export interface ScanSessionOptions {
   recognizer: BusRecognizer;
   captureFrame: CaptureFrame;
-  getStopRouteCodes(): readonly string[];
+  getStopSignage(): StopSignage;
   onChange(state: ScanState): void;
   onCameraFailure(): void;
 }
@@ -139,7 +139,7 @@ export function startScanSession(runtime: AppRuntime, options: ScanSessionOption
     if (hint === 'pointing-down') return null;
     const sentAtMs = Date.now();
     const result = await options.recognizer
-      .recognize(frame.jpegBase64, { signal, stopRouteCodes: options.getStopRouteCodes() })
+      .recognize(frame.jpegBase64, { signal, ...options.getStopSignage() })
       .catch(() => null);
     if (signal.aborted || isFrameObsolete) return null;
     if (result && Date.now() - sentAtMs <= MAX_RESULT_DELAY_MS) return { result, hint };

@@ -6,7 +6,7 @@ import { useIsVisible } from '../../hooks/useIsVisible';
 import { useAppNavigation } from '../../navigation/navigation.types';
 import { useAppStore, useRuntime } from '../../runtime/runtime.hooks';
 import { INITIAL_SCAN_STATE, startScanSession } from './scan-session';
-import { useStopRouteCodes } from './useStopRouteCodes';
+import { useStopSignage } from './useStopSignage';
 
 const CAMERA_START_TIMEOUT_MS = 8_000;
 
@@ -18,7 +18,7 @@ export function useScanner(recognizer: BusRecognizer, onCameraFailure: () => voi
   const isConfirmed = useAppStore('watch', ({ watch }) => watch?.state === 'confirmed');
   const [scan, setScan] = useState(INITIAL_SCAN_STATE);
   const [camera, setCamera] = useState<{ captureFrame: CaptureFrame } | null>(null);
-  const getStopRouteCodes = useEffectEvent(useStopRouteCodes());
+  const getStopSignage = useEffectEvent(useStopSignage());
   const reportCameraFailure = useEffectEvent(onCameraFailure);
 
   const hasMatch = scan.report?.verdict === 'match' && isConfirmed;
@@ -44,7 +44,7 @@ export function useScanner(recognizer: BusRecognizer, onCameraFailure: () => voi
     return startScanSession(runtime, {
       recognizer,
       captureFrame: camera.captureFrame,
-      getStopRouteCodes,
+      getStopSignage,
       onChange: setScan,
       onCameraFailure: reportCameraFailure,
     });

@@ -4,7 +4,7 @@ import { isRouteCodeReading, type Reading } from './readings';
 import type { Scene } from './scene';
 
 /** One code at one position, with what every view read there. */
-export interface Sighting {
+export interface Candidate {
   /** The most legible of `agreeing`. */
   reading: Reading;
   agreeing: Reading[];
@@ -14,18 +14,18 @@ export interface Sighting {
 }
 
 /** Groups the readings that could be route codes by text and position, most legible first. */
-export function findSightings(scene: Scene): Sighting[] {
+export function findCandidates(scene: Scene): Candidate[] {
   const readings = [...scene.readings].sort((first, second) => second.score - first.score);
-  const sightings: Sighting[] = [];
+  const candidates: Candidate[] = [];
   for (const reading of readings.filter(isRouteCodeReading)) {
-    if (sightings.some((sighting) => sighting.agreeing.includes(reading))) continue;
+    if (candidates.some((candidate) => candidate.agreeing.includes(reading))) continue;
     const colocated = readings.filter((other) => isSamePosition(other.box, reading.box));
-    sightings.push({
+    candidates.push({
       reading,
       agreeing: colocated.filter((other) => other.text === reading.text),
       differing: colocated.filter((other) => other.text !== reading.text),
       placement: classifyPlacement(reading, scene),
     });
   }
-  return sightings;
+  return candidates;
 }

@@ -1,12 +1,13 @@
 import { useRoutesAtStop } from '@buscue/api-client/queries';
 import { STOP_AREA_RADIUS_M } from '@buscue/core';
+import type { StopSignage } from '@buscue/types';
 
 import { useCurrentStop } from '../../hooks/useCurrentStop';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import { useAppStore, useRuntime } from '../../runtime/runtime.hooks';
 
-/** Returns a getter of the route codes at the stop where the rider stands; none when unknown. */
-export function useStopRouteCodes(): () => string[] {
+/** Returns a getter of the codes and destinations at the stop where the rider stands. */
+export function useStopSignage(): () => StopSignage {
   const { services, arrivalsFeed } = useRuntime();
   const watchStopId = useAppStore('watch', ({ watch }) => watch?.stopId);
   const currentStop = useCurrentStop()?.stop;
@@ -20,7 +21,10 @@ export function useStopRouteCodes(): () => string[] {
       ...routes.map(({ code }) => code),
       ...arrivals.map(({ routeCode }) => routeCode),
     ]);
+    const destinations = new Set([...routes, ...arrivals].map(({ destination }) => destination));
     // Without the route list, a single code is the watched one, which the recognizer would favour.
-    return routes.length === 0 && codes.size === 1 ? [] : [...codes];
+    if (routes.length === 0 && codes.size === 1)
+      return { stopRouteCodes: [], stopDestinations: [] };
+    return { stopRouteCodes: [...codes], stopDestinations: [...destinations] };
   };
 }
