@@ -5,6 +5,7 @@ import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
 import { startOcrServer } from './ocr-server';
+import { SCENARIOS } from './scenarios';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 
@@ -12,6 +13,7 @@ const { values: options } = parseArgs({
   options: {
     port: { type: 'string', default: '8081' },
     scenario: { type: 'string', default: '' },
+    'list-scenarios': { type: 'boolean', default: false },
     localhost: { type: 'boolean', default: false },
   },
 });
@@ -61,4 +63,18 @@ BusCue demo town
   process.exitCode = exitCode ?? 0;
 }
 
-void runDevServers();
+function printScenarios(): void {
+  const lines = Object.entries(SCENARIOS).map(
+    ([name, { description }]) => `${name.padEnd(28)} ${description}`,
+  );
+  console.log(lines.join('\n'));
+}
+
+if (options['list-scenarios']) {
+  printScenarios();
+} else if (options.scenario && !(options.scenario in SCENARIOS)) {
+  console.error(`Unknown scenario "${options.scenario}". --list-scenarios prints the names.`);
+  process.exitCode = 1;
+} else {
+  void runDevServers();
+}

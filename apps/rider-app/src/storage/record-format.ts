@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 /** Raising it requires a migration from each earlier version in `parseRecords`. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), value: z.unknown() });
 

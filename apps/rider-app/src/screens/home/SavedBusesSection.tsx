@@ -7,7 +7,7 @@ import {
 } from '@buscue/core';
 import type { Stop } from '@buscue/types';
 import { ListRow, ListSection, RouteCodeBadge, ScaledText, SPACE } from '@buscue/ui';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FavouriteToggle } from '../../components/FavouriteToggle';
 import { RouteRow } from '../../components/RouteRow';
@@ -56,9 +56,16 @@ export function SavedBusesSection({ stop, routes, onSelect }: SavedBusesSectionP
   return (
     <ListSection title="Saved buses">
       {savedCodes.flatMap(renderRows)}
-      {savedCodes.length === 0 && <ScaledText style={styles.empty}>No saved buses yet.</ScaledText>}
+      {savedCodes.length === 0 && (
+        <View accessible style={styles.empty}>
+          <ScaledText variant="bodyBold">No saved buses yet.</ScaledText>
+          <ScaledText variant="supporting">Star a bus to keep it here.</ScaledText>
+        </View>
+      )}
     </ListSection>
   );
 }
 
-const styles = StyleSheet.create({ empty: { padding: SPACE.lg } });
+const styles = StyleSheet.create({
+  empty: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+});

@@ -1,6 +1,6 @@
 type Fields = Record<string, unknown>;
 
-export const SERVER_TIME_MS = 1_800_000_000_000;
+const SERVER_TIME_MS = 1_800_000_000_000;
 export const STOP_ID = 'metro_100';
 
 /** Returns the server's time `minutes` from now. */
