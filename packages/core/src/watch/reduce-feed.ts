@@ -1,7 +1,7 @@
 import type { Arrival, ServiceAlert, Watch } from '@buscue/types';
 
 import { joinSentences, type Announcement } from '../announcements';
-import { isSnapshotFresh, NO_ARRIVALS_TEXT, selectAlerts } from '../arrivals';
+import { isArriving, isSnapshotFresh, NO_ARRIVALS_TEXT, selectAlerts } from '../arrivals';
 import { formatSpokenRouteCode } from '../route-code';
 import { ARRIVING_THRESHOLD, followTrip, markTimeAnnounced, type TripChange } from './follow-trip';
 import {
@@ -11,7 +11,7 @@ import {
   describeStage,
   describeWatchedBus,
 } from './watch-text';
-import { detachTrip, listWatchedArrivals, releaseDistantTrips } from './watch-trips';
+import { detachTrip, isTripUnseen, listWatchedArrivals, releaseDistantTrips } from './watch-trips';
 import type { FeedEvent, WatchUpdate } from './watch.types';
 
 /** Why the next bus must be announced. Null when only a threshold can cause an announcement. */
@@ -121,6 +121,22 @@ function reduceOutage(watch: Watch, { failure, snapshot, nowMs }: FeedEvent): Wa
   return {
     watch: { ...watch, feedStatus: 'unavailable' },
     announcements: [{ kind: 'watch', text }],
+  };
+}
+
+/**
+ * Applies the feed's state to a confirmed watch. A match that live data contradicts may be false,
+ * so that trip is still announced when it is arriving.
+ */
+export function reduceConfirmedFeed(watch: Watch, { snapshot, nowMs }: FeedEvent): WatchUpdate {
+  const isPending = isTripUnseen(watch) && !watch.announced.includes(ARRIVING_THRESHOLD);
+  const arrivals =
+    isPending && snapshot && isSnapshotFresh(snapshot, nowMs) ? snapshot.arrivals : [];
+  const arrival = arrivals.find(({ tripKey }) => tripKey === watch.trip?.tripKey);
+  if (!arrival || !isArriving(arrival, nowMs)) return { watch, announcements: [] };
+  return {
+    watch: { ...watch, announced: [...watch.announced, ARRIVING_THRESHOLD] },
+    announcements: [buildUpdateAnnouncement(watch, arrival, null, ARRIVING_THRESHOLD, nowMs)],
   };
 }
 

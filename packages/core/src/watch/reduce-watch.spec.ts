@@ -33,6 +33,23 @@ describe('a confirmed watch', () => {
   });
 });
 
+describe('a match that live data contradicts', () => {
+  it('still announces the followed trip once when it is arriving', () => {
+    const driver = openConfirmedWatch(8);
+    expect([...driver.refresh([{ minutes: 1 }]), ...driver.refresh([{ minutes: 0 }])]).toEqual([
+      { kind: 'arriving', text: 'Bus 720 is arriving', haptic: 'threshold' },
+    ]);
+  });
+
+  it('does not announce it from stale data', () => {
+    expect(openConfirmedWatch(4).wait(200)).toEqual([]);
+  });
+
+  it('announces the end of the watch', () => {
+    expect(openConfirmedWatch(14).wait(600)).toMatchObject([{ text: 'Stopped watching 720' }]);
+  });
+});
+
 describe('keep waiting', () => {
   it('follows the next trip while the full bus is still listed', () => {
     const driver = openConfirmedWatch(1);

@@ -1,11 +1,11 @@
 import type { LocationFix, Stop, Watch } from '@buscue/types';
 
-import { getMinutesRemaining, MINUTE_MS, type RouteOption } from '../arrivals';
+import { MINUTE_MS, type RouteOption } from '../arrivals';
 import { formatSpokenRouteCode } from '../route-code';
 import { getDistanceM, isAccurateFix, STOP_AREA_RADIUS_M } from '../stops';
 import { buildRecognitionReport } from './recognition-report';
-import { reduceFeed } from './reduce-feed';
-import { DISTANT_BUS_MINUTES, detachTrip } from './watch-trips';
+import { reduceConfirmedFeed, reduceFeed } from './reduce-feed';
+import { detachTrip, isTripUnseen } from './watch-trips';
 import type { FeedEvent, RecognitionEvent, WatchEvent, WatchUpdate } from './watch.types';
 
 const MAX_WATCH_DURATION_MS = 120 * MINUTE_MS;
@@ -54,10 +54,13 @@ function endWatch(watch: Watch, explanation: string): WatchUpdate {
 
 function reduceTimeAndFeed(watch: Watch, event: FeedEvent): WatchUpdate {
   const isExpired = isWatchExpired(watch, event.nowMs);
-  if (watch.state === 'confirmed') {
-    return { watch: isExpired ? { ...watch, state: 'ended' } : watch, announcements: [] };
+  if (watch.state !== 'confirmed') {
+    return isExpired ? endWatch(watch, ' after two hours') : reduceFeed(watch, event);
   }
-  return isExpired ? endWatch(watch, ' after two hours') : reduceFeed(watch, event);
+  if (!isExpired) return reduceConfirmedFeed(watch, event);
+  // A rider whose bus may not have come yet must know that nothing will announce it.
+  if (isTripUnseen(watch)) return endWatch(watch, '');
+  return { watch: { ...watch, state: 'ended' }, announcements: [] };
 }
 
 function reduceRecognition(watch: Watch, event: RecognitionEvent): WatchUpdate {
@@ -83,9 +86,7 @@ function reduceLocation(watch: Watch, fix: LocationFix): WatchUpdate {
 function restartWatch(watch: Watch, id: string, nowMs: number): Watch {
   const { trip, confirmedAt } = watch;
   if (!confirmedAt) return watch;
-  // A trip that was still distant at the match is not the bus that the rider saw.
-  const wasTripSeen =
-    trip !== null && getMinutesRemaining(trip, Date.parse(confirmedAt)) < DISTANT_BUS_MINUTES;
+  const wasTripSeen = trip !== null && !isTripUnseen(watch);
   return {
     ...detachTrip(watch),
     id,

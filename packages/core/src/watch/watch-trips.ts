@@ -32,6 +32,12 @@ export function selectLiveArrival(
   return arrival?.freshness === 'realtime' ? arrival : null;
 }
 
+/** True when the followed trip was still distant at the match, and so is not the bus that was seen. */
+export function isTripUnseen({ trip, confirmedAt }: Watch): boolean {
+  if (!trip || !confirmedAt) return false;
+  return getMinutesRemaining(trip, Date.parse(confirmedAt)) >= DISTANT_BUS_MINUTES;
+}
+
 /** A skipped trip that turns out to be distant was not the bus that the rider let pass. */
 export function releaseDistantTrips(
   watch: Watch,
