@@ -1,6 +1,6 @@
 import type { Arrival } from '@buscue/types';
 import { buildArrival } from '@buscue/core/src/test-support/builders';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /** All times of a plan are seconds after the rider starts the watch. */
 export interface Interval {
