@@ -55,7 +55,7 @@ describe('going back from the voice confirmation', () => {
     await reachState('voice-confirmation');
     if (Platform.OS === 'ios') return performEscape();
     const handleBackPress = addListener.mock.lastCall?.[1];
-    await changeEnvironment(() => handleBackPress?.());
+    await changeEnvironment(() => handleBackPress?.({ type: 'hardwareBackPress', timeStamp: 0 }));
   }
 
   it('answers No', async () => {
